@@ -1,0 +1,97 @@
+import DataLoader from 'dataloader';
+import { LRUCache } from 'lru-cache';
+import { QueryTypes, type Transaction } from 'sequelize';
+
+import type { Database } from './connectDatabase';
+import type { Models } from './models/defineModels';
+
+const MAX_BATCH_SIZE = 500;
+const MAX_CACHE_ENTRIES = 10_000;
+
+export type BindValues = Record<string, unknown>;
+
+/** Reads many keys with one query, and returns one value per key, in the order of the keys. */
+export type BatchQuery<Key, Value> = (
+  scope: DatabaseScope,
+  keys: readonly Key[],
+) => Promise<Value[]>;
+
+/** Where queries run: on the connection pool, or inside one transaction. */
+export type DatabaseScope = {
+  models: Models;
+  transaction: Transaction | undefined;
+  cache: LRUCache<string, { version: string | number; value: unknown }>;
+  /** Runs SQL with `$name` bind parameters and returns its rows. */
+  query<Row extends object>(sql: string, bind?: BindValues): Promise<Row[]>;
+  /** Reads one key. On the pool, loads made in one event loop iteration share a query. */
+  load<Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key): Promise<Value>;
+};
+
+export function createPoolScope({ sequelize, models }: Database): DatabaseScope {
+  const loaders = new Map<unknown, unknown>();
+
+  const scope: DatabaseScope = {
+    models,
+    transaction: undefined,
+    cache: new LRUCache({ max: MAX_CACHE_ENTRIES }),
+    query: (sql, bind) => sequelize.query(sql, { bind, type: QueryTypes.SELECT }),
+    load: <Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key) => {
+      let loader = loaders.get(batchQuery) as DataLoader<Key, Value> | undefined;
+      if (!loader) {
+        loader = new DataLoader((keys) => batchQuery(scope, keys), {
+          cache: false,
+          maxBatchSize: MAX_BATCH_SIZE,
+          batchScheduleFn: (dispatch) => setImmediate(dispatch),
+        });
+        loaders.set(batchQuery, loader);
+      }
+      return loader.load(key);
+    },
+  };
+  return scope;
+}
+
+export function createTransactionScope(
+  { sequelize, models }: Database,
+  cache: DatabaseScope['cache'],
+  transaction: Transaction,
+): DatabaseScope {
+  const scope: DatabaseScope = {
+    models,
+    transaction,
+    cache,
+    query: (sql, bind) => sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+    load: async <Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key) =>
+      (await batchQuery(scope, [key]))[0] as Value,
+  };
+  return scope;
+}
+
+/** Runs a query that always returns exactly one row, such as an aggregate. */
+export async function querySingleRow<Row extends object>(
+  scope: DatabaseScope,
+  sql: string,
+  bind?: BindValues,
+): Promise<Row> {
+  const [row] = await scope.query<Row>(sql, bind);
+  if (!row) throw new Error(`Expected 1 row, got 0, from: ${sql}`);
+  return row;
+}
+
+/**
+ * Returns the cached value if it was computed at `version`. Callers read `version` from the
+ * database in the same request, so a change made through any server invalidates the entry.
+ */
+export async function readVersioned<Value>(
+  scope: DatabaseScope,
+  cacheKey: string,
+  version: string | number,
+  compute: () => Promise<Value>,
+): Promise<Value> {
+  const entry = scope.cache.get(cacheKey);
+  if (entry?.version === version) return entry.value as Value;
+
+  const value = await compute();
+  scope.cache.set(cacheKey, { version, value });
+  return value;
+}

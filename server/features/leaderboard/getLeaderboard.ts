@@ -1,0 +1,57 @@
+import sumBy from 'lodash/sumBy';
+
+import type { Leaderboard, Standing } from '../../../contract/leaderboard';
+import { LEADERBOARD_SIZE } from '../../../contract/limits';
+import type { ServerContext } from '../../context';
+import { readVersioned } from '../../db/scope';
+import type { Caller } from '../accounts/caller';
+import { requireClassAccess, type ClassAccess } from '../classes/classAccess';
+import { loadActiveStudents } from '../classes/roster';
+import { loadCalendar } from '../schools/calendar';
+import { queryClassScores } from './classScores';
+import { rankStudents, type Ranking } from './rankStudents';
+
+const UNRANKED: Standing = { rank: null, total: 0 };
+
+/** The part of a leaderboard that is the same for every viewer. */
+export type ClassRanking = Omit<Leaderboard, 'me'> & Pick<Ranking, 'standings'>;
+
+export async function getLeaderboard(
+  context: ServerContext,
+  caller: Caller,
+  classId: string,
+): Promise<Leaderboard> {
+  const access = await requireClassAccess(context, caller, classId, 'viewer');
+  return presentLeaderboard(await loadClassRanking(context, access), caller.id);
+}
+
+export async function loadClassRanking(
+  context: ServerContext,
+  access: ClassAccess,
+): Promise<ClassRanking> {
+  const { classId, rosterVersion, scoresVersion } = access;
+  const now = context.now();
+  const { currentTerm } = await loadCalendar(context, access, now);
+  const students = await loadActiveStudents(context, access);
+  const { scores, goal } = await readVersioned(
+    context,
+    `scores:${classId}`,
+    `${currentTerm.id}:${scoresVersion}`,
+    () => context.load(queryClassScores, { classId, termId: currentTerm.id }),
+  );
+
+  const { entries, standings } = rankStudents(students, scores, now);
+  return {
+    classId,
+    version: rosterVersion + scoresVersion,
+    termName: currentTerm.name,
+    top: entries.slice(0, LEADERBOARD_SIZE),
+    goal: goal && { ...goal, currentPoints: sumBy([...standings.values()], 'total') },
+    standings,
+  };
+}
+
+export function presentLeaderboard(ranking: ClassRanking, viewerId: string): Leaderboard {
+  const { classId, version, termName, top, goal, standings } = ranking;
+  return { classId, version, termName, top, goal, me: standings.get(viewerId) ?? UNRANKED };
+}

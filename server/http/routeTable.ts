@@ -1,0 +1,29 @@
+import type { ApiRoutes } from '../../contract/api';
+import type { ServerContext } from '../context';
+import { accountRoutes } from '../features/accounts/routes';
+import { classRoutes } from '../features/classes/routes';
+import { feedRoutes } from '../features/feed/routes';
+import { healthRoutes } from '../features/health/routes';
+import { leaderboardRoutes } from '../features/leaderboard/routes';
+import { createNoteRoutes } from '../features/notes/routes';
+import { notificationRoutes } from '../features/notifications/routes';
+import { schoolRoutes } from '../features/schools/routes';
+import { signInRoutes } from '../features/signIn/routes';
+import { staffRoutes } from '../features/staff/routes';
+import type { RouteTable } from './route';
+
+/** Express tries routes in order, so the most requested groups come first. */
+export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> {
+  return {
+    ...leaderboardRoutes,
+    ...feedRoutes,
+    ...createNoteRoutes(context),
+    ...accountRoutes,
+    ...notificationRoutes,
+    ...classRoutes,
+    ...schoolRoutes,
+    ...staffRoutes,
+    ...signInRoutes,
+    ...healthRoutes,
+  };
+}
