@@ -6,6 +6,7 @@ import type { FeedRoutes } from './feed';
 import type { LeaderboardRoutes } from './leaderboard';
 import type { NoteRoutes } from './notes';
 import type { NotificationRoutes } from './notifications';
+import type { PostRoutes } from './posts';
 import type { SchoolRoutes } from './schools';
 import type { SignInRoutes } from './signIn';
 import type { StaffRoutes } from './staff';
@@ -27,7 +28,8 @@ export type ApiRoutes = HealthRoutes &
   NoteRoutes &
   FeedRoutes &
   LeaderboardRoutes &
-  NotificationRoutes;
+  NotificationRoutes &
+  PostRoutes;
 
 export type RouteKey = keyof ApiRoutes;
 

@@ -7,6 +7,7 @@ import { healthRoutes } from '../features/health/routes';
 import { leaderboardRoutes } from '../features/leaderboard/routes';
 import { createNoteRoutes } from '../features/notes/routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { postRoutes } from '../features/posts/routes';
 import { schoolRoutes } from '../features/schools/routes';
 import { signInRoutes } from '../features/signIn/routes';
 import { staffRoutes } from '../features/staff/routes';
@@ -21,6 +22,7 @@ export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> 
     ...accountRoutes,
     ...notificationRoutes,
     ...classRoutes,
+    ...postRoutes,
     ...schoolRoutes,
     ...staffRoutes,
     ...signInRoutes,

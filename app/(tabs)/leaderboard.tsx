@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { OwnStanding } from '../../src/components/leaderboard/OwnStanding';
+import { TopFive } from '../../src/components/leaderboard/TopFive';
+import { QueryContent } from '../../src/components/ui/QueryContent';
+import { Screen } from '../../src/components/ui/Screen';
+import { Tag } from '../../src/components/ui/Tag';
+import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
+import { useLeaderboard } from '../../src/hooks/useLeaderboard';
+import { useConnectionStore } from '../../src/stores/connectionStore';
+
+export default function LeaderboardRoute(): ReactNode {
+  const { user, term } = useAccount();
+  const currentClass = useCurrentClass();
+  const leaderboardQuery = useLeaderboard(currentClass.id);
+  const leaderboard = leaderboardQuery.data;
+  const isLive = useConnectionStore((state) => state.isSocketConnected && state.isOnline);
+
+  return (
+    <Screen
+      title="Leaderboard"
+      subtitle={`${currentClass.name} · ${leaderboard?.termName ?? term?.name}`}
+      action={isLive && <Tag label="Live" tone="success" icon="radio-outline" />}
+      footer={leaderboard && user.role === 'student' && <OwnStanding standing={leaderboard.me} />}
+    >
+      <QueryContent query={leaderboardQuery}>{({ top }) => <TopFive entries={top} />}</QueryContent>
+    </Screen>
+  );
+}

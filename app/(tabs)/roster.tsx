@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../contract/text';
+import { ClassCodeCard } from '../../src/components/classes/ClassCodeCard';
+import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
+import { JoinRequestsCard, RemovedMembersCard } from '../../src/components/roster/MembershipCards';
+import { StudentTable } from '../../src/components/roster/StudentTable';
+import { SplitColumns } from '../../src/components/ui/Layout';
+import { QueryContent } from '../../src/components/ui/QueryContent';
+import { Screen } from '../../src/components/ui/Screen';
+import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
+import { useMembers } from '../../src/hooks/useClasses';
+import { useIsWide } from '../../src/theme/useIsWide';
+
+/** The teacher's home. */
+export default function RosterRoute(): ReactNode {
+  const { term } = useAccount();
+  const classId = useCurrentClass().id;
+  const isWide = useIsWide();
+  const membersQuery = useMembers(classId);
+  const students = membersQuery.data?.items.filter(({ status }) => status === 'active');
+  const codeCard = <ClassCodeCard classId={classId} />;
+
+  return (
+    <Screen
+      title="Roster"
+      subtitle={
+        students ? `${term?.name} · ${formatCount(students.length, 'student')}` : term?.name
+      }
+      isConsole
+    >
+      <ConsoleClassSwitcher />
+      {!isWide && codeCard}
+      <SplitColumns
+        main={
+          <QueryContent query={membersQuery}>
+            {({ items }) => (
+              <>
+                <JoinRequestsCard classId={classId} members={items} />
+                <StudentTable classId={classId} students={students ?? []} />
+                <RemovedMembersCard classId={classId} members={items} />
+              </>
+            )}
+          </QueryContent>
+        }
+        side={isWide && codeCard}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { signOut } from '../src/api/signIn';
+import { FramedAvatar } from '../src/components/people/FramedAvatar';
+import { Button } from '../src/components/ui/Button';
+import { Card } from '../src/components/ui/Card';
+import { ChipGroup, type Choice } from '../src/components/ui/ChipGroup';
+import { ListRow } from '../src/components/ui/ListRow';
+import { Screen } from '../src/components/ui/Screen';
+import { useAccount } from '../src/hooks/useAccount';
+import { setAppearance, useAppearanceStore, type Appearance } from '../src/stores/appearanceStore';
+
+const APPEARANCES: Choice<Appearance>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export default function SettingsRoute(): ReactNode {
+  const { user } = useAccount();
+  const appearance = useAppearanceStore((state) => state.appearance);
+
+  return (
+    <Screen title="Settings" exit="back">
+      <Card>
+        <ListRow
+          leading={<FramedAvatar person={user} />}
+          title={user.displayName}
+          subtitle={user.email}
+        />
+        <Button
+          label="Sign out"
+          icon="log-out-outline"
+          variant="neutral"
+          isCompact
+          onPress={signOut}
+        />
+      </Card>
+      <Card title="Theme">
+        <ChipGroup
+          label="Theme"
+          choices={APPEARANCES}
+          value={appearance}
+          onChange={setAppearance}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Person } from '../../../contract/common';
+import type { Note } from '../../../contract/notes';
+import { formatTimeAgo } from '../../format/dates';
+import { formatFirstName } from '../../format/names';
+import { FramedAvatar } from '../people/FramedAvatar';
+import { openProfile, ProfileLink } from '../people/ProfileLink';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Hint } from '../ui/Field';
+import { Column, Row } from '../ui/Layout';
+
+type Props = { note: Note };
+
+/** A note in full. Each name opens a profile, and so does each avatar, which is the larger target. */
+export const NoteCard = memo(function NoteCard({ note }: Props): ReactNode {
+  const { from, to, classId } = note;
+
+  function renderName(person: Person): ReactNode {
+    return (
+      <AppText variant="label" onPress={() => openProfile(person.userId, classId)}>
+        {formatFirstName(person.displayName)}
+      </AppText>
+    );
+  }
+
+  return (
+    <Card role="article">
+      <Row gap={0}>
+        <ProfileLink person={from} classId={classId}>
+          <FramedAvatar person={from} />
+        </ProfileLink>
+        <Column gap={0} fills style={styles.names}>
+          <AppText tone="quiet">
+            {renderName(from)} to {renderName(to)}
+          </AppText>
+          <Hint>{formatTimeAgo(note.createdAt)}</Hint>
+        </Column>
+        <ProfileLink person={to} classId={classId} style={styles.recipient}>
+          <FramedAvatar person={to} size={32} />
+        </ProfileLink>
+      </Row>
+      <AppText>{note.body}</AppText>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  names: { paddingLeft: 12 },
+  recipient: { alignItems: 'center' },
+});

@@ -1,0 +1,28 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Person } from '../../../contract/common';
+import { getServerUrl } from '../../device/serverUrl';
+import { usePalette } from '../../theme/PaletteProvider';
+
+const FRAME_INSET_RATIO = 0.08;
+
+type Props = { person: Pick<Person, 'avatarUrl' | 'frameUrl'>; size?: number };
+
+/** Decorative: it always appears beside, or inside a control labelled with, the person's name. */
+export function FramedAvatar({ person: { avatarUrl, frameUrl }, size = 44 }: Props): ReactNode {
+  const backgroundColor = usePalette().tints.link;
+  const margin = frameUrl ? size * FRAME_INSET_RATIO : 0;
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Image
+        source={getServerUrl() + avatarUrl}
+        style={{ flex: 1, margin, borderRadius: size / 2, backgroundColor }}
+      />
+      {frameUrl !== null && (
+        <Image source={getServerUrl() + frameUrl} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

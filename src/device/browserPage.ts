@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+
+export function setPageTitle(title: string): void {
+  if (Platform.OS === 'web') document.title = `${title} · Upnod`;
+}
+
+/** Makes the browser's scroll bars, focus rings and date picker follow the app's theme. */
+export function setPageColorScheme(scheme: 'light' | 'dark'): void {
+  if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
+}
+
+/** React Native Web activates only buttons with Space; other roles need these props. */
+export function createSpaceKeyProps(activate: () => void): object {
+  if (Platform.OS !== 'web') return {};
+  return {
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      activate();
+    },
+  };
+}
