@@ -1,0 +1,90 @@
+// The server's dev entry point: the production server with local services, and the Expo dev server.
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import QRCode from 'qrcode';
+
+import { spawnExpo } from '../scripts/runExpo';
+import { runUntilSignal } from '../server/runUntilSignal';
+import { startServer } from '../server/startServer';
+import { LOCAL_CLIENT, startLocalIssuer } from './issuer/startLocalIssuer';
+import { getDevDatabaseUrl } from './postgres';
+import { prepareDevDatabase } from './prepareDevDatabase';
+import { startRecordingPushGateway } from './push/recordingPushGateway';
+import { CHOOSER_ACCOUNTS, SAMPLE_SETTINGS } from './sampleSchool/people';
+import { seedSampleSchool } from './sampleSchool/seedSampleSchool';
+
+const PORTS = { server: 4000, issuer: 4001, push: 4002, app: 8081 };
+
+/** Returns the address after `--lan`, this computer's LAN address for a bare `--lan`, or null. */
+function parseLanAddress(): string | null {
+  const { values, positionals } = parseArgs({
+    options: { lan: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (!values.lan) return null;
+
+  const interfaces = Object.values(networkInterfaces()).flat();
+  const address =
+    positionals[0] ??
+    interfaces.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+  if (!address) throw new Error('No LAN address found. Pass one: npm run dev -- --lan <address>');
+  return address;
+}
+
+async function assertPortFree(host: string, port: number): Promise<void> {
+  const probe = createServer().listen(port, host);
+  await once(probe, 'listening').catch((error: Error) => {
+    throw new Error(
+      `Cannot listen on ${host}:${port}. Is Upnod already running? (${error.message})`,
+    );
+  });
+  await once(probe.close(), 'close');
+}
+
+async function startDev(): Promise<{ close(): Promise<void> }> {
+  const lanAddress = parseLanAddress();
+  const host = lanAddress ?? '127.0.0.1';
+  for (const port of Object.values(PORTS)) await assertPortFree(host, port);
+
+  const expoGoUrl = `exp://${host}:${PORTS.app}`;
+  const env = {
+    ...LOCAL_CLIENT,
+    ...SAMPLE_SETTINGS,
+    DATABASE_URL: getDevDatabaseUrl(),
+    PUBLIC_URL: `http://${host}:${PORTS.server}`,
+    WEB_APP_URL: `http://localhost:${PORTS.app}`,
+    NATIVE_RETURN_URL: `${expoGoUrl}/--/auth-return`,
+    LOG_LEVEL: 'warn',
+  };
+
+  const issuer = await startLocalIssuer({ host, port: PORTS.issuer, accounts: CHOOSER_ACCOUNTS });
+  await prepareDevDatabase(env.DATABASE_URL, () => {
+    console.log('Filling the sample school. This happens once.');
+    return seedSampleSchool(env, issuer);
+  });
+
+  const server = await startServer(
+    { ...env, HOST: host, PORT: String(PORTS.server) },
+    { issuer: issuer.url, pushGateway: await startRecordingPushGateway(host, PORTS.push) },
+  );
+
+  const hostFlag = host.startsWith('127.') ? '--localhost' : '--lan';
+  const expo = spawnExpo(['start', 'dev', hostFlag, '--port', String(PORTS.app)], {
+    EXPO_PUBLIC_SERVER_URL: env.PUBLIC_URL,
+    EXPO_PUBLIC_DEV_PUSH_URL: `http://${host}:${PORTS.push}`,
+    ...(lanAddress && { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }),
+  });
+  process.on('exit', () => expo.kill());
+  expo.on('exit', () => process.emit('SIGTERM'));
+
+  if (lanAddress) {
+    console.log(await QRCode.toString(expoGoUrl, { type: 'terminal', small: true }));
+    console.log(`Scan this with Expo Go, or enter ${expoGoUrl}`);
+  }
+  console.log(`\nOpen ${env.WEB_APP_URL} to use Upnod. Ctrl-C stops everything.\n`);
+  return server;
+}
+
+void runUntilSignal(startDev);
