@@ -7,7 +7,9 @@ import type { LeaderboardRoutes } from './leaderboard';
 import type { NoteRoutes } from './notes';
 import type { NotificationRoutes } from './notifications';
 import type { PostRoutes } from './posts';
+import type { ProfileRoutes } from './profiles';
 import type { SchoolRoutes } from './schools';
+import type { ShopRoutes } from './shop';
 import type { SignInRoutes } from './signIn';
 import type { StaffRoutes } from './staff';
 
@@ -29,7 +31,9 @@ export type ApiRoutes = HealthRoutes &
   FeedRoutes &
   LeaderboardRoutes &
   NotificationRoutes &
-  PostRoutes;
+  PostRoutes &
+  ProfileRoutes &
+  ShopRoutes;
 
 export type RouteKey = keyof ApiRoutes;
 

@@ -8,7 +8,9 @@ import { leaderboardRoutes } from '../features/leaderboard/routes';
 import { createNoteRoutes } from '../features/notes/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { postRoutes } from '../features/posts/routes';
+import { profileRoutes } from '../features/profiles/routes';
 import { schoolRoutes } from '../features/schools/routes';
+import { shopRoutes } from '../features/shop/routes';
 import { signInRoutes } from '../features/signIn/routes';
 import { staffRoutes } from '../features/staff/routes';
 import type { RouteTable } from './route';
@@ -23,6 +25,8 @@ export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> 
     ...notificationRoutes,
     ...classRoutes,
     ...postRoutes,
+    ...profileRoutes,
+    ...shopRoutes,
     ...schoolRoutes,
     ...staffRoutes,
     ...signInRoutes,
