@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { signOut } from '../src/api/signIn';
+import { NotificationToggles } from '../src/components/notifications/NotificationToggles';
 import { FramedAvatar } from '../src/components/people/FramedAvatar';
 import { Button } from '../src/components/ui/Button';
 import { Card } from '../src/components/ui/Card';
@@ -36,12 +38,20 @@ export default function SettingsRoute(): ReactNode {
           onPress={signOut}
         />
       </Card>
+      <NotificationToggles />
       <Card title="Theme">
         <ChipGroup
           label="Theme"
           choices={APPEARANCES}
           value={appearance}
           onChange={setAppearance}
+        />
+      </Card>
+      <Card title="Help and safety" hasDividers>
+        <ListRow
+          icon="sparkles-outline"
+          title="How points work"
+          onPress={() => router.push('/points')}
         />
       </Card>
     </Screen>

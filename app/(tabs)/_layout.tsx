@@ -15,6 +15,9 @@ const GUARDED_TABS: Record<string, keyof Permissions> = {
   home: 'isStudentInClass',
   inbox: 'isEnrolled',
   leaderboard: 'hasClass',
+  shop: 'isEnrolled',
+  profile: 'isStudentInClass',
+  tips: 'isTeaching',
   feed: 'isTeaching',
   more: 'isTeaching',
 };

@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import type { InboxNote } from '../../contract/notes';
+import { openNoteDraft } from '../../src/components/compose/openNoteDraft';
 import { NoteCard } from '../../src/components/feed/NoteCard';
 import { Button } from '../../src/components/ui/Button';
 import { InfoCard } from '../../src/components/ui/ListRow';
@@ -10,7 +11,6 @@ import { Screen } from '../../src/components/ui/Screen';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useMarkNoteRead, useNote } from '../../src/hooks/useNotes';
 import { useIsOnline } from '../../src/stores/connectionStore';
-import { selectClass } from '../../src/stores/sessionStore';
 
 export default function NoteRoute(): ReactNode {
   const noteQuery = useNote(useLocalSearchParams<{ id: string }>().id);
@@ -32,11 +32,6 @@ function OpenedNote({ note }: { note: InboxNote }): ReactNode {
     if (shouldMarkRead) markRead(note.id);
   }, [shouldMarkRead, markRead, note.id]);
 
-  function composeReply(): void {
-    selectClass(note.classId);
-    router.push({ pathname: '/compose', params: { to: note.from.userId } });
-  }
-
   return (
     <>
       <NoteCard note={note} />
@@ -50,7 +45,11 @@ function OpenedNote({ note }: { note: InboxNote }): ReactNode {
         <InfoCard icon="people-outline" title="Public" subtitle="The whole class can read it." />
       )}
       {isRecipient && isInClass && (
-        <Button label="Send a note back" icon="paper-plane" onPress={composeReply} />
+        <Button
+          label="Send a note back"
+          icon="paper-plane"
+          onPress={() => openNoteDraft(note.classId, note.from.userId)}
+        />
       )}
     </>
   );

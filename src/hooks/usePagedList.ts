@@ -16,8 +16,10 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  cacheOptions?: { gcTime: number },
 ): PagedList<Item> {
   return useInfiniteQuery({
+    ...cacheOptions,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,

@@ -8,6 +8,7 @@ import { useClassmates } from '../../hooks/useClasses';
 import { Card } from '../ui/Card';
 import { FormInput } from '../ui/FormInput';
 import { ToggleRow } from '../ui/ToggleRow';
+import { GifPicker } from './GifPicker';
 import { RecipientPicker } from './RecipientPicker';
 
 type Props = { classId: string; control: Control<NewNote> };
@@ -40,6 +41,7 @@ export function NoteFields({ classId, control }: Props): ReactNode {
           isChecked={isPublic}
           onChange={(isChecked) => visibility.onChange(isChecked ? 'public' : 'private')}
         />
+        <GifPicker control={control} />
       </Card>
     </>
   );

@@ -7,6 +7,7 @@ import { formatTimeAgo } from '../../format/dates';
 import { formatFirstName } from '../../format/names';
 import { FramedAvatar } from '../people/FramedAvatar';
 import { openProfile, ProfileLink } from '../people/ProfileLink';
+import { PausableGif } from '../shop/PausableGif';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Field';
@@ -43,6 +44,7 @@ export const NoteCard = memo(function NoteCard({ note }: Props): ReactNode {
         </ProfileLink>
       </Row>
       <AppText>{note.body}</AppText>
+      {note.gif && <PausableGif gif={note.gif} size={132} />}
     </Card>
   );
 });

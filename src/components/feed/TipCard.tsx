@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import type { Post } from '../../../contract/posts';
 import { formatTimeAgo } from '../../format/dates';
 import { useAccount } from '../../hooks/useAccount';
+import { openNoteDraft } from '../compose/openNoteDraft';
 import { PersonRow } from '../people/ProfileLink';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -55,7 +55,7 @@ export const TipCard = memo(function TipCard({ post, reviewActions }: Props): Re
             icon="paper-plane-outline"
             variant="neutral"
             isCompact
-            onPress={() => router.push({ pathname: '/compose', params: { to: author.userId } })}
+            onPress={() => openNoteDraft(post.classId, author.userId)}
           />
         )}
         {reviewActions}

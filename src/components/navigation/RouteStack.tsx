@@ -13,7 +13,11 @@ const GUARDED_SCREENS: Record<string, keyof Permissions> = {
   'create-school': 'canCreateSchool',
   'create-class': 'isStaff',
   settings: 'isVerified',
+  notifications: 'isVerified',
   'note/[id]': 'isVerified',
+  classmates: 'hasClass',
+  'student/[id]': 'hasClass',
+  'edit-profile': 'isStudentInClass',
 };
 
 /** The root navigator. A screen that the viewer may not open falls back to `index`. */

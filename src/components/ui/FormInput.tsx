@@ -15,7 +15,7 @@ export const EMAIL_INPUT_PROPS: TextInputProps = {
 };
 
 export type FormFieldProps<Values extends FieldValues> = {
-  control: Control<Values>;
+  control: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
   label: string;
   hint?: string;
