@@ -54,6 +54,9 @@ export type Account = {
 
 export type AccountRoutes = {
   'GET /me': { response: Account };
+  'DELETE /me': object;
+  'GET /me/export': { response: ArrayBuffer };
+  'POST /account-deletions': { body: typeof emailInputSchema };
   'POST /auth/birth-year': { body: typeof birthYearSchema };
   'POST /age-resets': { body: typeof emailInputSchema };
 };

@@ -1,9 +1,11 @@
 import type * as z from 'zod';
 
 import type { AccountRoutes } from './accounts';
+import type { BlockRoutes } from './blocks';
 import type { ClassRoutes } from './classes';
 import type { FeedRoutes } from './feed';
 import type { LeaderboardRoutes } from './leaderboard';
+import type { ModerationRoutes } from './moderation';
 import type { NoteRoutes } from './notes';
 import type { NotificationRoutes } from './notifications';
 import type { PostRoutes } from './posts';
@@ -33,7 +35,9 @@ export type ApiRoutes = HealthRoutes &
   NotificationRoutes &
   PostRoutes &
   ProfileRoutes &
-  ShopRoutes;
+  ShopRoutes &
+  ModerationRoutes &
+  BlockRoutes;
 
 export type RouteKey = keyof ApiRoutes;
 

@@ -1,10 +1,12 @@
 import type { ApiRoutes } from '../../contract/api';
 import type { ServerContext } from '../context';
 import { accountRoutes } from '../features/accounts/routes';
+import { blockRoutes } from '../features/blocks/routes';
 import { classRoutes } from '../features/classes/routes';
 import { feedRoutes } from '../features/feed/routes';
 import { healthRoutes } from '../features/health/routes';
 import { leaderboardRoutes } from '../features/leaderboard/routes';
+import { moderationRoutes } from '../features/moderation/routes';
 import { createNoteRoutes } from '../features/notes/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { postRoutes } from '../features/posts/routes';
@@ -27,6 +29,8 @@ export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> 
     ...postRoutes,
     ...profileRoutes,
     ...shopRoutes,
+    ...moderationRoutes,
+    ...blockRoutes,
     ...schoolRoutes,
     ...staffRoutes,
     ...signInRoutes,

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import { sendAppointmentMail } from '../features/mail/sendAppointmentMail';
+import { enqueueDueCaseMail, sendCaseMail } from '../features/mail/sendCaseMail';
 import { deleteExpiredRows } from './deleteExpiredRows';
 
 export async function startWorkers(context: ServerContext): Promise<void> {
@@ -7,10 +8,12 @@ export async function startWorkers(context: ServerContext): Promise<void> {
   // pg-boss skips the ticks missed during downtime, so each start adds one.
   await jobs.enqueue('tick', {});
   await jobs.addWorker('tick', () => runTick(context));
+  await jobs.addWorker('case-mail', (job) => sendCaseMail(context, job.schoolId));
   await jobs.addWorker('appointment-mail', (job) => sendAppointmentMail(context, job.appointeeId));
 }
 
 /** Runs every minute, on one server, and starts whatever has become due. */
 async function runTick(context: ServerContext): Promise<void> {
+  await enqueueDueCaseMail(context);
   await deleteExpiredRows(context);
 }

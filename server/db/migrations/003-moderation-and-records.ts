@@ -21,6 +21,7 @@ CREATE SEQUENCE case_decisions;
 CREATE UNIQUE INDEX ON report_cases (target_id) WHERE status = 'open';
 CREATE INDEX ON report_cases (school_id, seq) WHERE status = 'open';
 CREATE INDEX ON report_cases (school_id, decision_seq);
+CREATE INDEX ON report_cases (target_id);
 CREATE INDEX ON report_cases (author_subject_hash);
 
 CREATE TABLE reports (

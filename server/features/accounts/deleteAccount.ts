@@ -46,5 +46,7 @@ export async function deleteAccountByEmail(
   });
   const user = match && (await lockUser(work, match.id));
   if (!user) throw new HttpError(404, 'not_found', 'No one at your school has that address.');
+  if (user.id === admin.id)
+    throw new HttpError(409, 'own_account', 'Delete your own account in Settings.');
   await deleteAccount(work, user);
 }
