@@ -10,6 +10,7 @@ import { newPostSchema, type NewPost } from '../contract/posts';
 import { NoteEarningHint } from '../src/components/compose/NoteEarningHint';
 import { NoteFields } from '../src/components/compose/NoteFields';
 import { PostFields } from '../src/components/compose/PostFields';
+import { SuspensionNotice } from '../src/components/safety/SuspensionNotice';
 import type { Choice } from '../src/components/ui/ChipGroup';
 import { Hint } from '../src/components/ui/Field';
 import { FormExitGuard } from '../src/components/ui/FormExitGuard';
@@ -82,6 +83,7 @@ export default function ComposeRoute(): ReactNode {
   return (
     <>
       <Screen title="Compose" subtitle={className} exit="close" footer={footer}>
+        <SuspensionNotice />
         <SectionTabs sections={SECTIONS} value={section} onChange={setSection} />
         {section === 'notes' ? (
           <NoteFields classId={classId} control={noteForm.control} />

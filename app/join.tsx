@@ -7,6 +7,7 @@ import { normalizeClassCode } from '../contract/text';
 import { ClassCodeInput } from '../src/components/classes/ClassCodeInput';
 import { openTab } from '../src/components/navigation/destinations';
 import { getPermissions } from '../src/components/navigation/permissions';
+import { SuspensionNotice } from '../src/components/safety/SuspensionNotice';
 import { OnboardingScreen } from '../src/components/signIn/OnboardingScreen';
 import { Button, WriteButton } from '../src/components/ui/Button';
 import { Card } from '../src/components/ui/Card';
@@ -78,6 +79,7 @@ function JoinClass({ linkCode }: { linkCode: string }): ReactNode {
 
   return (
     <OnboardingScreen title="Join a class" isHome={activeIds.length === 0} footer={footer}>
+      <SuspensionNotice />
       {isWaiting ? (
         <PendingRequests classes={pendingClasses} />
       ) : (

@@ -2,14 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { signOut } from '../src/api/signIn';
+import { getPermissions } from '../src/components/navigation/permissions';
 import { NotificationToggles } from '../src/components/notifications/NotificationToggles';
 import { FramedAvatar } from '../src/components/people/FramedAvatar';
+import { SafeguardingContact } from '../src/components/safety/SafeguardingContact';
 import { Button } from '../src/components/ui/Button';
 import { Card } from '../src/components/ui/Card';
 import { ChipGroup, type Choice } from '../src/components/ui/ChipGroup';
 import { ListRow } from '../src/components/ui/ListRow';
 import { Screen } from '../src/components/ui/Screen';
-import { useAccount } from '../src/hooks/useAccount';
+import { useAccount, useDownloadAccountData, useViewer } from '../src/hooks/useAccount';
 import { setAppearance, useAppearanceStore, type Appearance } from '../src/stores/appearanceStore';
 
 const APPEARANCES: Choice<Appearance>[] = [
@@ -20,6 +22,8 @@ const APPEARANCES: Choice<Appearance>[] = [
 
 export default function SettingsRoute(): ReactNode {
   const { user } = useAccount();
+  const { isEnrolled } = getPermissions(useViewer());
+  const download = useDownloadAccountData();
   const appearance = useAppearanceStore((state) => state.appearance);
 
   return (
@@ -52,6 +56,33 @@ export default function SettingsRoute(): ReactNode {
           icon="sparkles-outline"
           title="How points work"
           onPress={() => router.push('/points')}
+        />
+        <ListRow
+          icon="book-outline"
+          title="Class rules"
+          onPress={() => router.push('/class-rules')}
+        />
+        {isEnrolled && (
+          <ListRow
+            icon="hand-left-outline"
+            title="Blocked classmates"
+            onPress={() => router.push('/blocked')}
+          />
+        )}
+        <SafeguardingContact />
+      </Card>
+      <Card title="Your data" hasDividers>
+        <ListRow
+          icon="lock-closed-outline"
+          title="Privacy"
+          onPress={() => router.push('/privacy')}
+        />
+        <ListRow icon="download-outline" title="Download my data" onPress={download.mutate} />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete account"
+          onPress={() => router.push('/delete-account')}
         />
       </Card>
     </Screen>

@@ -11,6 +11,7 @@ const INITIAL_TAB_BAR_HEIGHT = 84;
 
 /** The permission that each tab needs. A forbidden tab falls back to the first permitted one. */
 const GUARDED_TABS: Record<string, keyof Permissions> = {
+  reports: 'isModerator',
   roster: 'isTeaching',
   home: 'isStudentInClass',
   inbox: 'isEnrolled',

@@ -4,10 +4,12 @@ import { FeedScreen } from '../../src/components/feed/FeedScreen';
 import { ComposeButton } from '../../src/components/home/ComposeButton';
 import { GreetingBar } from '../../src/components/home/GreetingBar';
 import { PointsCard } from '../../src/components/home/PointsCard';
+import { SuspensionNotice } from '../../src/components/safety/SuspensionNotice';
 
 export default function HomeRoute(): ReactNode {
   return (
     <FeedScreen title="Home" header={<GreetingBar />} floatingButton={<ComposeButton />}>
+      <SuspensionNotice />
       <PointsCard />
     </FeedScreen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { canAfford } from '../../contract/points';
 import type { ShopItem } from '../../contract/shop';
 import { formatCount } from '../../contract/text';
+import { SuspensionNotice } from '../../src/components/safety/SuspensionNotice';
 import { ItemGrid } from '../../src/components/shop/ItemGrid';
 import { PurchaseSheet } from '../../src/components/shop/PurchaseSheet';
 import { WearButton } from '../../src/components/shop/WearButton';
@@ -49,6 +50,7 @@ export default function ShopRoute(): ReactNode {
       isConsole
       action={<Tag label={formatCount(balance.coins, 'coin')} tone="warning" icon="ellipse" />}
     >
+      <SuspensionNotice />
       {shop?.coinsResetOn ? (
         <InfoCard
           icon="time-outline"

@@ -5,6 +5,7 @@ import type { Post, PropsAward } from '../../contract/posts';
 import { TipCard } from '../../src/components/feed/TipCard';
 import { PropsAwardRow } from '../../src/components/review/PropsAwardRow';
 import { ReviewButtons } from '../../src/components/review/ReviewButtons';
+import { SafetySheetProvider } from '../../src/components/safety/SafetySheetProvider';
 import type { Choice } from '../../src/components/ui/ChipGroup';
 import { ListScreen } from '../../src/components/ui/ListScreen';
 import { SectionTabs } from '../../src/components/ui/SectionTabs';
@@ -42,14 +43,16 @@ function renderReviewItem({ item }: { item: Post | PropsAward }): ReactElement {
 export default function TipsRoute(): ReactNode {
   const [section, setSection] = useState<ReviewSection>('pending');
   return (
-    <ListScreen
-      title="Tips to approve"
-      subtitle="All your classes · approve original work"
-      list={useReviewList(section)}
-      renderItem={renderReviewItem}
-      emptyState={EMPTY_STATES[section]}
-    >
-      <SectionTabs sections={SECTIONS} value={section} onChange={setSection} />
-    </ListScreen>
+    <SafetySheetProvider>
+      <ListScreen
+        title="Tips to approve"
+        subtitle="All your classes · approve original work"
+        list={useReviewList(section)}
+        renderItem={renderReviewItem}
+        emptyState={EMPTY_STATES[section]}
+      >
+        <SectionTabs sections={SECTIONS} value={section} onChange={setSection} />
+      </ListScreen>
+    </SafetySheetProvider>
   );
 }

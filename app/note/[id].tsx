@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { InboxNote } from '../../contract/notes';
 import { openNoteDraft } from '../../src/components/compose/openNoteDraft';
 import { NoteCard } from '../../src/components/feed/NoteCard';
+import { SafetySheetProvider } from '../../src/components/safety/SafetySheetProvider';
 import { Button } from '../../src/components/ui/Button';
 import { InfoCard } from '../../src/components/ui/ListRow';
 import { QueryContent } from '../../src/components/ui/QueryContent';
@@ -16,7 +17,9 @@ export default function NoteRoute(): ReactNode {
   const noteQuery = useNote(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title="Note" subtitle={noteQuery.data?.className} exit="back">
-      <QueryContent query={noteQuery}>{(note) => <OpenedNote note={note} />}</QueryContent>
+      <SafetySheetProvider>
+        <QueryContent query={noteQuery}>{(note) => <OpenedNote note={note} />}</QueryContent>
+      </SafetySheetProvider>
     </Screen>
   );
 }

@@ -1,9 +1,20 @@
 import type { Account, BirthDate } from '../../contract/accounts';
+import { saveFile } from '../device/files';
 import { endSession } from '../stores/sessionStore';
 import { hasErrorCode, sendRequest } from './client';
 
 export function fetchAccount(): Promise<Account> {
   return sendRequest('GET /me');
+}
+
+export async function deleteAccount(): Promise<void> {
+  await sendRequest('DELETE /me');
+  endSession();
+}
+
+export async function downloadAccountData(): Promise<void> {
+  const content = await sendRequest('GET /me/export', {}, { responseType: 'arraybuffer' });
+  await saveFile('upnod-data', 'json', content);
 }
 
 /** Resolves with whether the server also needs the month. An under-age answer ends the session. */

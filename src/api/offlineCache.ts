@@ -2,6 +2,7 @@ import { dehydrate, hydrate, type InfiniteData, type Query } from '@tanstack/rea
 import debounce from 'lodash/debounce';
 
 import type { Account } from '../../contract/accounts';
+import { deleteExportedFiles } from '../device/files';
 import { dismissToast } from '../stores/noticeStore';
 import { clearSavedCache, useSavedCacheStore } from '../stores/savedCacheStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -30,6 +31,7 @@ export function maintainOfflineCache(): () => void {
     queryClient.clear();
     scheduleSave.cancel();
     clearSavedCache();
+    deleteExportedFiles();
     dismissToast();
   });
 

@@ -2,9 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 
 import type { Account, AccountClass, BirthDate } from '../../contract/accounts';
-import { fetchAccount, submitBirthDate } from '../api/account';
+import { deleteAccount, downloadAccountData, fetchAccount, submitBirthDate } from '../api/account';
 import { useSessionStore } from '../stores/sessionStore';
 import { useWrite, type Write } from './useWrite';
+
+const SUSPENSION_POLL_INTERVAL_MS = 60_000;
 
 export type Viewer = { account: Account | undefined; currentClass: AccountClass | undefined };
 
@@ -13,7 +15,14 @@ export const ViewerContext = createContext<Viewer>({ account: undefined, current
 
 export function useAccountQuery(): UseQueryResult<Account> {
   const token = useSessionStore((state) => state.token);
-  return useQuery({ queryKey: ['account'], queryFn: fetchAccount, enabled: token !== null });
+  return useQuery({
+    queryKey: ['account'],
+    queryFn: fetchAccount,
+    enabled: token !== null,
+    // No event announces that a suspension has run out.
+    refetchInterval: ({ state }) =>
+      state.data?.user.suspension ? SUSPENSION_POLL_INTERVAL_MS : false,
+  });
 }
 
 export function useViewer(): Viewer {
@@ -31,6 +40,14 @@ export function useCurrentClass(): AccountClass {
   if (!currentClass)
     throw new Error('useCurrentClass() requires a route that is guarded by a class.');
   return currentClass;
+}
+
+export function useDeleteAccount(): Write {
+  return useWrite(deleteAccount, [], 'Your account is deleted');
+}
+
+export function useDownloadAccountData(): Write {
+  return useWrite(downloadAccountData, []);
 }
 
 export function useSubmitBirthDate(): Write<BirthDate, { needsMonth: boolean }> {

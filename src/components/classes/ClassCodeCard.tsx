@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useChangeClassCode, useClassSummary } from '../../hooks/useClasses';
@@ -8,7 +8,7 @@ import { showToast } from '../../stores/noticeStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { GradientCard } from '../ui/Card';
-import { ConfirmSheet } from '../ui/Confirmation';
+import { ConfirmButton } from '../ui/ConfirmButton';
 import { Row } from '../ui/Layout';
 
 async function copyJoinLink(joinUrl: string): Promise<void> {
@@ -19,8 +19,6 @@ async function copyJoinLink(joinUrl: string): Promise<void> {
 export function ClassCodeCard({ classId }: { classId: string }): ReactNode {
   const summary = useClassSummary(classId).data;
   const changeCode = useChangeClassCode();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = (): void => setIsConfirming(false);
 
   return (
     <GradientCard>
@@ -51,24 +49,17 @@ export function ClassCodeCard({ classId }: { classId: string }): ReactNode {
           isDisabled={!summary}
           onPress={() => summary && copyJoinLink(summary.joinUrl)}
         />
-        <Button
+        <ConfirmButton
           label="Change"
           accessibleName="Change the class code"
           variant="overlay"
-          isCompact
-          onPress={() => setIsConfirming(true)}
-        />
-      </Row>
-      {isConfirming && (
-        <ConfirmSheet
           title="Change the class code?"
           message="The old code and its link stop working. Students already in the class stay in it."
           confirmLabel="Change code"
           write={changeCode}
-          onConfirm={() => changeCode.mutate(classId, { onSuccess: closeSheet })}
-          onCancel={closeSheet}
+          input={classId}
         />
-      )}
+      </Row>
     </GradientCard>
   );
 }

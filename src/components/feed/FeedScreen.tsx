@@ -5,6 +5,7 @@ import type { FeedItem, FeedSection } from '../../../contract/feed';
 import { WORDING } from '../../../contract/wording';
 import { useCurrentClass } from '../../hooks/useAccount';
 import { useClassFeed } from '../../hooks/useClassFeed';
+import { SafetySheetProvider } from '../safety/SafetySheetProvider';
 import type { Choice } from '../ui/ChipGroup';
 import { ListScreen } from '../ui/ListScreen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
@@ -34,23 +35,25 @@ export function FeedScreen({ children, ...screenProps }: Props): ReactNode {
   const feed = useClassFeed(useCurrentClass().id, section);
 
   return (
-    <ListScreen
-      {...screenProps}
-      list={feed}
-      renderItem={renderFeedItem}
-      emptyState={
-        <StatusMessage
-          icon={section === 'notes' ? 'heart-outline' : 'bulb-outline'}
-          title={WORDING.emptyFeed}
+    <SafetySheetProvider>
+      <ListScreen
+        {...screenProps}
+        list={feed}
+        renderItem={renderFeedItem}
+        emptyState={
+          <StatusMessage
+            icon={section === 'notes' ? 'heart-outline' : 'bulb-outline'}
+            title={WORDING.emptyFeed}
+          />
+        }
+      >
+        {children}
+        <SectionTabs
+          sections={SECTIONS}
+          value={section}
+          onChange={(tab) => router.setParams({ tab })}
         />
-      }
-    >
-      {children}
-      <SectionTabs
-        sections={SECTIONS}
-        value={section}
-        onChange={(tab) => router.setParams({ tab })}
-      />
-    </ListScreen>
+      </ListScreen>
+    </SafetySheetProvider>
   );
 }

@@ -5,8 +5,10 @@ import type { Person } from '../../../contract/common';
 import type { Note } from '../../../contract/notes';
 import { formatTimeAgo } from '../../format/dates';
 import { formatFirstName } from '../../format/names';
+import { useAccount } from '../../hooks/useAccount';
 import { FramedAvatar } from '../people/FramedAvatar';
 import { openProfile, ProfileLink } from '../people/ProfileLink';
+import { SafetyMenuButton } from '../safety/SafetySheetProvider';
 import { PausableGif } from '../shop/PausableGif';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -17,6 +19,7 @@ type Props = { note: Note };
 
 /** A note in full. Each name opens a profile, and so does each avatar, which is the larger target. */
 export const NoteCard = memo(function NoteCard({ note }: Props): ReactNode {
+  const { user } = useAccount();
   const { from, to, classId } = note;
 
   function renderName(person: Person): ReactNode {
@@ -42,6 +45,11 @@ export const NoteCard = memo(function NoteCard({ note }: Props): ReactNode {
         <ProfileLink person={to} classId={classId} style={styles.recipient}>
           <FramedAvatar person={to} size={32} />
         </ProfileLink>
+        <SafetyMenuButton
+          target={{ classId, targetType: 'note', targetId: note.id }}
+          author={from}
+          receivedVisibility={to.userId === user.id ? note.visibility : undefined}
+        />
       </Row>
       <AppText>{note.body}</AppText>
       {note.gif && <PausableGif gif={note.gif} size={132} />}

@@ -5,6 +5,7 @@ import { formatTimeAgo } from '../../format/dates';
 import { useAccount } from '../../hooks/useAccount';
 import { openNoteDraft } from '../compose/openNoteDraft';
 import { PersonRow } from '../people/ProfileLink';
+import { SafetyMenuButton } from '../safety/SafetySheetProvider';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,6 +35,10 @@ export const TipCard = memo(function TipCard({ post, reviewActions }: Props): Re
             subtitle={reviewActions ? `${post.className} · ${age}` : age}
           />
         </Column>
+        <SafetyMenuButton
+          target={{ classId: post.classId, targetType: 'post', targetId: post.id }}
+          author={author}
+        />
       </Row>
       <Column gap={4}>
         <AppText variant="heading">{post.title}</AppText>

@@ -15,6 +15,8 @@ const GUARDED_SCREENS: Record<string, keyof Permissions> = {
   settings: 'isVerified',
   notifications: 'isVerified',
   'note/[id]': 'isVerified',
+  'delete-account': 'isVerified',
+  blocked: 'isEnrolled',
   classmates: 'hasClass',
   'student/[id]': 'hasClass',
   'edit-profile': 'isStudentInClass',

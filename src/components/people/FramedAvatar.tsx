@@ -5,14 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../../contract/common';
 import { getServerUrl } from '../../device/serverUrl';
 import { usePalette } from '../../theme/PaletteProvider';
+import { IconDisc } from '../ui/Icon';
 
 const FRAME_INSET_RATIO = 0.08;
 
-type Props = { person: Pick<Person, 'avatarUrl' | 'frameUrl'>; size?: number };
+type Props = { person: Pick<Person, 'avatarUrl' | 'frameUrl'> | null; size?: number };
 
-/** Decorative: it always appears beside, or inside a control labelled with, the person's name. */
-export function FramedAvatar({ person: { avatarUrl, frameUrl }, size = 44 }: Props): ReactNode {
+/** Decorative, since a name always accompanies it. `person` is null for a deleted account. */
+export function FramedAvatar({ person, size = 44 }: Props): ReactNode {
   const backgroundColor = usePalette().tints.link;
+  if (!person) return <IconDisc name="person-outline" size={size} />;
+
+  const { avatarUrl, frameUrl } = person;
   const margin = frameUrl ? size * FRAME_INSET_RATIO : 0;
   return (
     <View aria-hidden style={{ width: size, height: size }}>

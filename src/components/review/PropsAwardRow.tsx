@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { PropsAward } from '../../../contract/posts';
 import { formatDay } from '../../format/dates';
 import { useDecidePost } from '../../hooks/usePosts';
 import { PersonRow } from '../people/ProfileLink';
-import { WriteButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/Confirmation';
+import { ConfirmButton } from '../ui/ConfirmButton';
 import { ActionRow, ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 
@@ -52,28 +51,15 @@ function UndoButton({
   post: { id: string; title: string };
   amount: number;
 }): ReactNode {
-  const review = useDecidePost(post.id);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <WriteButton
-        label="Undo"
-        accessibleName={`Undo ${post.title}`}
-        variant="neutral"
-        isCompact
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Undo this approval?"
-          message={`“${post.title}” leaves the feed, and its author loses ${amount} Props.`}
-          confirmLabel="Undo approval"
-          isDestructive
-          write={review}
-          onConfirm={() => review.mutate('undo-approval')}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Undo"
+      accessibleName={`Undo ${post.title}`}
+      title="Undo this approval?"
+      message={`“${post.title}” leaves the feed, and its author loses ${amount} Props.`}
+      confirmLabel="Undo approval"
+      write={useDecidePost(post.id)}
+      input="undo-approval"
+    />
   );
 }
