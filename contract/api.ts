@@ -1,9 +1,12 @@
 import type * as z from 'zod';
 
 import type { AccountRoutes } from './accounts';
+import type { AwardRoutes } from './awards';
 import type { BlockRoutes } from './blocks';
+import type { CatalogueRoutes } from './catalogue';
 import type { ClassRoutes } from './classes';
 import type { FeedRoutes } from './feed';
+import type { HomeworkRoutes } from './homework';
 import type { LeaderboardRoutes } from './leaderboard';
 import type { ModerationRoutes } from './moderation';
 import type { NoteRoutes } from './notes';
@@ -37,7 +40,10 @@ export type ApiRoutes = HealthRoutes &
   ProfileRoutes &
   ShopRoutes &
   ModerationRoutes &
-  BlockRoutes;
+  BlockRoutes &
+  HomeworkRoutes &
+  AwardRoutes &
+  CatalogueRoutes;
 
 export type RouteKey = keyof ApiRoutes;
 

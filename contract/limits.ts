@@ -20,6 +20,7 @@ export const MAX_GOAL_POINTS = 1_000_000;
 export const AUTO_HIDE_REPORT_COUNT = 3;
 export const REPORT_COPY_RETENTION_DAYS = 30;
 export const SUSPENSION_DAYS = { min: 1, max: 30 } as const;
+export const SYNC_INTERVAL_HOURS = 6;
 export const COIN_RESET_WARNING_DAYS = 14;
 export const OVERLOOKED_RULE = { minMembershipDays: 7, windowDays: 14 } as const;
 

@@ -7,6 +7,8 @@ export type PointReason = EarningReason | 'adjustment';
 
 export type Balance = { kudos: number; props: number; total: number; spent: number; coins: number };
 
+export type PointSources = { homework: number; notes: number; props: number };
+
 export const POINT_VALUES = {
   homeworkOnTime: 10,
   noteSent: 2,

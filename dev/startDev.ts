@@ -2,12 +2,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 
 import { spawnExpo } from '../scripts/runExpo';
 import { runUntilSignal } from '../server/runUntilSignal';
 import { startServer } from '../server/startServer';
+import { jsonClassroomSource } from './classroom/jsonClassroomSource';
+import { consoleMailer } from './consoleMailer';
+import { createCsvSheetSink } from './csvSheetSink';
 import { LOCAL_CLIENT, startLocalIssuer } from './issuer/startLocalIssuer';
 import { getDevDatabaseUrl } from './postgres';
 import { prepareDevDatabase } from './prepareDevDatabase';
@@ -67,7 +71,13 @@ async function startDev(): Promise<{ close(): Promise<void> }> {
 
   const server = await startServer(
     { ...env, HOST: host, PORT: String(PORTS.server) },
-    { issuer: issuer.url, pushGateway: await startRecordingPushGateway(host, PORTS.push) },
+    {
+      issuer: issuer.url,
+      pushGateway: await startRecordingPushGateway(host, PORTS.push),
+      mailer: consoleMailer,
+      classroomSource: jsonClassroomSource,
+      sheetSink: createCsvSheetSink(path.join(__dirname, 'output', 'scores.csv')),
+    },
   );
 
   const hostFlag = host.startsWith('127.') ? '--localhost' : '--lan';

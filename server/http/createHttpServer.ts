@@ -23,7 +23,13 @@ export function createHttpServer(context: ServerContext): Server {
   app.use(createRequestLogger(logger));
   app.use(createSecurityHeaders(settings));
   if (settings.WEB_APP_URL) {
-    app.use(cors({ origin: new URL(settings.WEB_APP_URL).origin, maxAge: 7200 }));
+    app.use(
+      cors({
+        origin: new URL(settings.WEB_APP_URL).origin,
+        maxAge: 7200,
+        exposedHeaders: 'Sheet-Result',
+      }),
+    );
   }
   app.use(createApiRouter(context));
   app.use('/api', rejectUnknownRoute);

@@ -1,10 +1,13 @@
 import type { ApiRoutes } from '../../contract/api';
 import type { ServerContext } from '../context';
 import { accountRoutes } from '../features/accounts/routes';
+import { awardRoutes } from '../features/awards/routes';
 import { blockRoutes } from '../features/blocks/routes';
+import { catalogueRoutes } from '../features/catalogue/routes';
 import { classRoutes } from '../features/classes/routes';
 import { feedRoutes } from '../features/feed/routes';
 import { healthRoutes } from '../features/health/routes';
+import { homeworkRoutes } from '../features/homework/routes';
 import { leaderboardRoutes } from '../features/leaderboard/routes';
 import { moderationRoutes } from '../features/moderation/routes';
 import { createNoteRoutes } from '../features/notes/routes';
@@ -31,6 +34,9 @@ export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> 
     ...shopRoutes,
     ...moderationRoutes,
     ...blockRoutes,
+    ...homeworkRoutes,
+    ...awardRoutes,
+    ...catalogueRoutes,
     ...schoolRoutes,
     ...staffRoutes,
     ...signInRoutes,

@@ -27,14 +27,18 @@ export class RequestError extends Error {
   }
 }
 
-type TransportOptions = { timeoutMs?: number; responseType?: 'arraybuffer' };
+type TransportOptions = {
+  timeoutMs?: number;
+  responseType?: 'arraybuffer';
+  onHeaders?: (headers: AxiosResponse['headers']) => void;
+};
 
 export const httpClient = axios.create({ timeout: DEFAULT_TIMEOUT_MS, validateStatus: null });
 
 export async function sendRequest<Key extends RouteKey>(
   routeKey: Key,
   input?: RouteInput<Key>,
-  { timeoutMs, responseType }: TransportOptions = {},
+  { timeoutMs, responseType, onHeaders }: TransportOptions = {},
 ): Promise<RouteResponse<Key>> {
   const { token } = useSessionStore.getState();
   const { method, path } = parseRouteKey(routeKey);
@@ -61,6 +65,7 @@ export async function sendRequest<Key extends RouteKey>(
   }
   if (response && response.status < 300) {
     setOnline(true);
+    onHeaders?.(response.headers);
     return response.data as RouteResponse<Key>;
   }
 

@@ -67,9 +67,9 @@ async function linkCourse(
   }
   await work.query(
     `UPDATE classes SET classroom_course_id = $courseId, is_first_sync = true,
-                        last_sync_attempt_at = $now
+                        last_sync_attempt_at = NULL
      WHERE id = $classId AND classroom_course_id IS DISTINCT FROM $courseId`,
-    { classId, courseId, now: work.now },
+    { classId, courseId },
   );
   work.invalidate(getTeachersRoom(classId), 'homework');
 }
