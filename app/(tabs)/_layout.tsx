@@ -11,6 +11,7 @@ const INITIAL_TAB_BAR_HEIGHT = 84;
 
 /** The permission that each tab needs. A forbidden tab falls back to the first permitted one. */
 const GUARDED_TABS: Record<string, keyof Permissions> = {
+  school: 'isAdmin',
   reports: 'isModerator',
   roster: 'isTeaching',
   home: 'isStudentInClass',
@@ -19,6 +20,7 @@ const GUARDED_TABS: Record<string, keyof Permissions> = {
   shop: 'isEnrolled',
   profile: 'isStudentInClass',
   tips: 'isTeaching',
+  homework: 'isTeaching',
   feed: 'isTeaching',
   more: 'isTeaching',
 };

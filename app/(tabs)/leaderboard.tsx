@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OwnStanding } from '../../src/components/leaderboard/OwnStanding';
+import { PastWinners } from '../../src/components/leaderboard/PastWinners';
 import { TopFive } from '../../src/components/leaderboard/TopFive';
 import { QueryContent } from '../../src/components/ui/QueryContent';
 import { Screen } from '../../src/components/ui/Screen';
@@ -24,6 +25,7 @@ export default function LeaderboardRoute(): ReactNode {
       footer={leaderboard && user.role === 'student' && <OwnStanding standing={leaderboard.me} />}
     >
       <QueryContent query={leaderboardQuery}>{({ top }) => <TopFive entries={top} />}</QueryContent>
+      <PastWinners classId={currentClass.id} />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../contract/text';
 import { ClassCodeCard } from '../../src/components/classes/ClassCodeCard';
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
+import { ExportButton } from '../../src/components/homework/ExportButton';
+import { HomeworkActionCard } from '../../src/components/homework/HomeworkActionCard';
 import { JoinRequestsCard, RemovedMembersCard } from '../../src/components/roster/MembershipCards';
 import { StudentTable } from '../../src/components/roster/StudentTable';
 import { SplitColumns } from '../../src/components/ui/Layout';
@@ -10,12 +12,15 @@ import { QueryContent } from '../../src/components/ui/QueryContent';
 import { Screen } from '../../src/components/ui/Screen';
 import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
 import { useMembers } from '../../src/hooks/useClasses';
+import { useHomeworkOverview } from '../../src/hooks/useHomework';
 import { useIsWide } from '../../src/theme/useIsWide';
 
 /** The teacher's home. */
 export default function RosterRoute(): ReactNode {
   const { term } = useAccount();
-  const classId = useCurrentClass().id;
+  const currentClass = useCurrentClass();
+  const classId = currentClass.id;
+  const homework = useHomeworkOverview(classId).data;
   const isWide = useIsWide();
   const membersQuery = useMembers(classId);
   const students = membersQuery.data?.items.filter(({ status }) => status === 'active');
@@ -27,6 +32,7 @@ export default function RosterRoute(): ReactNode {
       subtitle={
         students ? `${term?.name} · ${formatCount(students.length, 'student')}` : term?.name
       }
+      action={<ExportButton schoolClass={currentClass} />}
       isConsole
     >
       <ConsoleClassSwitcher />
@@ -43,7 +49,12 @@ export default function RosterRoute(): ReactNode {
             )}
           </QueryContent>
         }
-        side={isWide && codeCard}
+        side={
+          <>
+            {isWide && codeCard}
+            {homework && <HomeworkActionCard key={classId} classId={classId} overview={homework} />}
+          </>
+        }
       />
     </Screen>
   );

@@ -53,3 +53,7 @@ export function appointStaff(body: Appointment, idempotencyKey: string): Promise
 export function resetAgeCheck(email: string, idempotencyKey: string): Promise<void> {
   return sendRequest('POST /age-resets', { body: { email }, idempotencyKey });
 }
+
+export function deleteAccountByEmail(email: string, idempotencyKey: string): Promise<void> {
+  return sendRequest('POST /account-deletions', { body: { email }, idempotencyKey });
+}

@@ -4,6 +4,16 @@ export function formatDate(date: string): string {
   return moment(date).format('D MMM YYYY');
 }
 
+export function formatDateRange({
+  startDate,
+  endDate,
+}: {
+  startDate: string;
+  endDate: string;
+}): string {
+  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
 export function formatDateTime(time: string): string {
   return moment(time).format('ddd D MMM [at] HH:mm');
 }

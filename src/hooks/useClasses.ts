@@ -4,10 +4,11 @@ import type { RouteResponse } from '../../contract/api';
 import type { ClassChanges, ClassSummary, RosterMember } from '../../contract/classes';
 import type { Created, Page, Person } from '../../contract/common';
 import * as classesApi from '../api/classes';
+import { usePagedList, type PagedList } from './usePagedList';
 import { useWrite, type Write } from './useWrite';
 
-export function useClasses(): UseQueryResult<Page<ClassSummary>> {
-  return useQuery({ queryKey: ['classes'], queryFn: classesApi.fetchClasses });
+export function useClasses(): PagedList<ClassSummary> {
+  return usePagedList(['classes'], classesApi.fetchClasses);
 }
 
 export function useClassSummary(classId: string): UseQueryResult<ClassSummary> {

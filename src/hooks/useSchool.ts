@@ -51,3 +51,7 @@ export function useAppointStaff(): Write<Appointment> {
 export function useResetAgeCheck(): Write<string> {
   return useWrite(schoolApi.resetAgeCheck, [], 'They can enter their birth year again');
 }
+
+export function useDeleteAccountByEmail(): Write<string> {
+  return useWrite(schoolApi.deleteAccountByEmail, ['school', 'classes'], 'Account deleted');
+}

@@ -20,6 +20,14 @@ const GUARDED_SCREENS: Record<string, keyof Permissions> = {
   classmates: 'hasClass',
   'student/[id]': 'hasClass',
   'edit-profile': 'isStudentInClass',
+  'tick-list': 'isTeaching',
+  'school-details': 'isAdmin',
+  terms: 'isAdmin',
+  classes: 'isAdmin',
+  staff: 'isAdmin',
+  catalogue: 'isAdmin',
+  awards: 'isAdmin',
+  'give-award': 'isAdmin',
 };
 
 /** The root navigator. A screen that the viewer may not open falls back to `index`. */

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { DISCARD_TITLE, DiscardPrompt } from './DiscardPrompt';
 import { Sheet } from './Sheet';
 
-type Props = { hasChanges: boolean; isSaved: boolean; onSaved: () => void };
+type Props = { hasChanges: boolean; isSaved?: boolean; onSaved?: () => void };
 
 /** Asks before a form screen with unsaved changes is left, and leaves it once it is saved. */
 export function FormExitGuard({ hasChanges, isSaved, onSaved }: Props): ReactNode {
@@ -17,7 +17,7 @@ export function FormExitGuard({ hasChanges, isSaved, onSaved }: Props): ReactNod
 
   // Runs after the render that lifts the guard and unmounts the sheet.
   const leaveScreen = useEffectEvent(() => {
-    if (isSaved) onSaved();
+    if (isSaved) onSaved?.();
     else if (blockedAction) navigation.dispatch(blockedAction);
   });
   useEffect(() => {
