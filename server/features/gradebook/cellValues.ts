@@ -25,7 +25,7 @@ const MARKING_PHRASES =
 /** Lower-cases `text` and reduces it to words separated by single spaces. */
 export function splitIntoWords(text: string): string {
   return text
-    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
+    .replace(/([a-z])(?=[A-Z][a-z])/g, '$1 ')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
