@@ -86,7 +86,7 @@ export default function ComposeRoute(): ReactNode {
         <SuspensionNotice />
         <SectionTabs sections={SECTIONS} value={section} onChange={setSection} />
         {section === 'notes' ? (
-          <NoteFields classId={classId} control={noteForm.control} />
+          <NoteFields classId={classId} form={noteForm} />
         ) : (
           <PostFields control={postForm.control} />
         )}

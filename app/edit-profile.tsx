@@ -82,13 +82,13 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       <Card title="About you">
         <TagInput
           label="Interests"
-          placeholder="Sketching"
+          placeholder="Add an interest"
           value={interests}
           onChange={(tags) => setValue('interests', tags, AS_USER_EDIT)}
         />
         <TagInput
           label="Activities"
-          placeholder="Volleyball"
+          placeholder="Add an activity"
           value={activities}
           onChange={(tags) => setValue('activities', tags, AS_USER_EDIT)}
         />

@@ -5,8 +5,10 @@ import type { AwardRoutes } from './awards';
 import type { BlockRoutes } from './blocks';
 import type { CatalogueRoutes } from './catalogue';
 import type { ClassRoutes } from './classes';
+import type { DisplayRoutes } from './display';
 import type { FeedRoutes } from './feed';
 import type { HomeworkRoutes } from './homework';
+import type { InsightRoutes } from './insights';
 import type { LeaderboardRoutes } from './leaderboard';
 import type { ModerationRoutes } from './moderation';
 import type { NoteRoutes } from './notes';
@@ -43,7 +45,9 @@ export type ApiRoutes = HealthRoutes &
   BlockRoutes &
   HomeworkRoutes &
   AwardRoutes &
-  CatalogueRoutes;
+  CatalogueRoutes &
+  InsightRoutes &
+  DisplayRoutes;
 
 export type RouteKey = keyof ApiRoutes;
 

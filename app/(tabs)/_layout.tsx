@@ -22,6 +22,7 @@ const GUARDED_TABS: Record<string, keyof Permissions> = {
   tips: 'isTeaching',
   homework: 'isTeaching',
   feed: 'isTeaching',
+  insights: 'isTeaching',
   more: 'isTeaching',
 };
 

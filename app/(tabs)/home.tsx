@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FeedScreen } from '../../src/components/feed/FeedScreen';
+import { GoalCard } from '../../src/components/goal/GoalCard';
 import { ComposeButton } from '../../src/components/home/ComposeButton';
 import { GreetingBar } from '../../src/components/home/GreetingBar';
 import { PointsCard } from '../../src/components/home/PointsCard';
@@ -11,6 +12,7 @@ export default function HomeRoute(): ReactNode {
     <FeedScreen title="Home" header={<GreetingBar />} floatingButton={<ComposeButton />}>
       <SuspensionNotice />
       <PointsCard />
+      <GoalCard />
     </FeedScreen>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { GoalCard } from '../../src/components/goal/GoalCard';
+import { GoalEditor } from '../../src/components/goal/GoalEditor';
 import { OwnStanding } from '../../src/components/leaderboard/OwnStanding';
 import { PastWinners } from '../../src/components/leaderboard/PastWinners';
 import { TopFive } from '../../src/components/leaderboard/TopFive';
@@ -25,6 +27,10 @@ export default function LeaderboardRoute(): ReactNode {
       footer={leaderboard && user.role === 'student' && <OwnStanding standing={leaderboard.me} />}
     >
       <QueryContent query={leaderboardQuery}>{({ top }) => <TopFive entries={top} />}</QueryContent>
+      <GoalCard />
+      {leaderboard && user.role !== 'student' && (
+        <GoalEditor classId={currentClass.id} goal={leaderboard.goal} />
+      )}
       <PastWinners classId={currentClass.id} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatCount } from '../../contract/text';
@@ -5,6 +6,8 @@ import { ClassCodeCard } from '../../src/components/classes/ClassCodeCard';
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
 import { ExportButton } from '../../src/components/homework/ExportButton';
 import { HomeworkActionCard } from '../../src/components/homework/HomeworkActionCard';
+import { OverlookedSummary } from '../../src/components/insights/RecognitionCard';
+import { WeeklyNotesCard } from '../../src/components/insights/WeeklyNotesCard';
 import { JoinRequestsCard, RemovedMembersCard } from '../../src/components/roster/MembershipCards';
 import { StudentTable } from '../../src/components/roster/StudentTable';
 import { SplitColumns } from '../../src/components/ui/Layout';
@@ -13,6 +16,7 @@ import { Screen } from '../../src/components/ui/Screen';
 import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
 import { useMembers } from '../../src/hooks/useClasses';
 import { useHomeworkOverview } from '../../src/hooks/useHomework';
+import { useInsights } from '../../src/hooks/useInsights';
 import { useIsWide } from '../../src/theme/useIsWide';
 
 /** The teacher's home. */
@@ -21,6 +25,7 @@ export default function RosterRoute(): ReactNode {
   const currentClass = useCurrentClass();
   const classId = currentClass.id;
   const homework = useHomeworkOverview(classId).data;
+  const insights = useInsights(classId).data;
   const isWide = useIsWide();
   const membersQuery = useMembers(classId);
   const students = membersQuery.data?.items.filter(({ status }) => status === 'active');
@@ -53,6 +58,14 @@ export default function RosterRoute(): ReactNode {
           <>
             {isWide && codeCard}
             {homework && <HomeworkActionCard key={classId} classId={classId} overview={homework} />}
+            {insights && (
+              <WeeklyNotesCard weeks={insights.weeks}>
+                <OverlookedSummary
+                  count={insights.overlooked.length}
+                  onPress={() => router.navigate('/insights')}
+                />
+              </WeeklyNotesCard>
+            )}
           </>
         }
       />

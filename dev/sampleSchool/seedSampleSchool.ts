@@ -1,5 +1,7 @@
 import type { TermInput } from '../../contract/schools';
+import type { Submission } from '../../server/outside/classroomSource';
 import { startServer } from '../../server/startServer';
+import { jsonClassroomSource } from '../classroom/jsonClassroomSource';
 import type { LocalIssuer } from '../issuer/startLocalIssuer';
 import { getCyclicItem } from '../seededRandom';
 import { sendRandomNotes, sendSampleNote, submitSamplePost } from './classActivity';
@@ -13,6 +15,14 @@ import {
   WAITING_STUDENT_NAMES,
 } from './people';
 import { formatRelativeDate, Simulation, type SampleClass } from './simulation';
+import {
+  awardLastTermsWinners,
+  createSampleCases,
+  linkSampleCourse,
+  payWeeklyHomework,
+  prepareDisplay,
+} from './staffActivity';
+import { decorateProfiles } from './studentProfiles';
 import { SAMPLE_NOTES } from './texts';
 
 // The first week belongs to the previous term.
@@ -28,7 +38,11 @@ export async function seedSampleSchool(
   const simulation = new Simulation(issuer);
   const server = await startServer(
     { ...env, PORT: '0', LOG_LEVEL: 'warn' },
-    { issuer: issuer.url, now: () => simulation.time },
+    {
+      issuer: issuer.url,
+      now: () => simulation.time,
+      classroomSource: { listSubmissions: listFirstAssignment },
+    },
   );
   simulation.serverUrl = server.url;
 
@@ -40,10 +54,21 @@ export async function seedSampleSchool(
     for (let weekIndex = 0; weekIndex < WEEK_COUNT; weekIndex += 1) {
       await simulateWeek(simulation, classes, weekIndex);
     }
-    await simulateToday(simulation, getCyclicItem(classes, 0));
+    const biology = getCyclicItem(classes, 0);
+    await awardLastTermsWinners(simulation, classes);
+    await decorateProfiles(simulation);
+    await createSampleCases(simulation, biology);
+    await simulateToday(simulation, biology);
+    for (const sampleClass of classes) await prepareDisplay(simulation, sampleClass);
   } finally {
     await server.close();
   }
+}
+
+/** The seed syncs only the first assignment, which leaves the rest for "Sync homework now". */
+async function listFirstAssignment(courseId: string): Promise<Submission[]> {
+  const submissions = await jsonClassroomSource.listSubmissions(courseId);
+  return submissions.filter(({ assignmentId }) => assignmentId === submissions[0]?.assignmentId);
 }
 
 async function signInEveryone(simulation: Simulation): Promise<void> {
@@ -62,6 +87,9 @@ async function createSchool(simulation: Simulation): Promise<void> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   await admin.call('POST /schools', {
     body: { name: 'Riverside School', timeZone, term: buildTerm('Autumn term', -120, -43) },
+  });
+  await admin.call('PATCH /school', {
+    body: { safeguardingContact: 'Ms Clarke, room 12, at any break time' },
   });
   await admin.call('POST /terms', { body: buildTerm('Spring term', -42, 45) });
   await admin.call('POST /terms', { body: buildTerm('Summer term', 60, 140) });
@@ -111,6 +139,7 @@ async function simulateWeek(
     }
   }
   for (const sampleClass of classes) {
+    await payWeeklyHomework(simulation, sampleClass, weekIndex);
     const post = await submitSamplePost(simulation, sampleClass, weekIndex);
     await simulation
       .getUser(sampleClass.teacherName)
@@ -120,6 +149,12 @@ async function simulateWeek(
 
 async function simulateToday(simulation: Simulation, biology: SampleClass): Promise<void> {
   simulation.setMinutesAgo(130);
+  await linkSampleCourse(simulation, biology);
+  const { items } = await simulation.getUser('Maya Okafor').call('GET /shop');
+  await sendSampleNote(simulation, biology, 'Maya Okafor', 'Noor Haddad', {
+    ...getCyclicItem(SAMPLE_NOTES, 6),
+    gifItemId: items.find(({ kind, owned }) => kind === 'gif' && owned)?.id,
+  });
   for (const index of [7, 8, 9]) await submitSamplePost(simulation, biology, index);
   for (const name of WAITING_STUDENT_NAMES) {
     await simulation.getUser(name).call('POST /classes/join', { body: { code: biology.code } });

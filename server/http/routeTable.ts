@@ -5,9 +5,11 @@ import { awardRoutes } from '../features/awards/routes';
 import { blockRoutes } from '../features/blocks/routes';
 import { catalogueRoutes } from '../features/catalogue/routes';
 import { classRoutes } from '../features/classes/routes';
+import { displayRoutes } from '../features/display/routes';
 import { feedRoutes } from '../features/feed/routes';
 import { healthRoutes } from '../features/health/routes';
 import { homeworkRoutes } from '../features/homework/routes';
+import { insightRoutes } from '../features/insights/routes';
 import { leaderboardRoutes } from '../features/leaderboard/routes';
 import { moderationRoutes } from '../features/moderation/routes';
 import { createNoteRoutes } from '../features/notes/routes';
@@ -37,6 +39,8 @@ export function createRouteTable(context: ServerContext): RouteTable<ApiRoutes> 
     ...homeworkRoutes,
     ...awardRoutes,
     ...catalogueRoutes,
+    ...insightRoutes,
+    ...displayRoutes,
     ...schoolRoutes,
     ...staffRoutes,
     ...signInRoutes,

@@ -1,4 +1,5 @@
-import type { Leaderboard } from '../../contract/leaderboard';
+import { isGoalReached, type Leaderboard } from '../../contract/leaderboard';
+import { startCelebration } from '../stores/noticeStore';
 import { sendRequest } from './client';
 import { queryClient } from './queryClient';
 
@@ -21,4 +22,8 @@ export function storePushedLeaderboard(pushed: Leaderboard): void {
   const cached = getCachedLeaderboard(pushed.classId);
   if (cached && cached.version > pushed.version) return;
   queryClient.setQueryData(['leaderboard', pushed.classId], pushed);
+
+  const wasShortOfGoal = cached?.goal && !isGoalReached(cached.goal);
+  if (wasShortOfGoal && pushed.goal && isGoalReached(pushed.goal))
+    startCelebration('Class goal reached!');
 }

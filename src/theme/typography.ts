@@ -11,6 +11,7 @@ export const FONT_FILES = {
 };
 
 export const TEXT_STYLES = StyleSheet.create({
+  code: { fontFamily: 'JakartaExtraBold', fontSize: 40, lineHeight: 48, letterSpacing: 4 },
   display: { fontFamily: 'JakartaExtraBold', fontSize: 30, lineHeight: 38 },
   title: { fontFamily: 'JakartaExtraBold', fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: 'JakartaExtraBold', fontSize: 18, lineHeight: 24 },

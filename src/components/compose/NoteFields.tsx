@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { TEXT_LENGTHS } from '../../../contract/limits';
 import type { NewNote } from '../../../contract/notes';
 import { formatFirstName } from '../../format/names';
 import { useClassmates } from '../../hooks/useClasses';
+import { StrengthChips } from '../strengths/StrengthChips';
 import { Card } from '../ui/Card';
 import { FormInput } from '../ui/FormInput';
 import { ToggleRow } from '../ui/ToggleRow';
 import { GifPicker } from './GifPicker';
 import { RecipientPicker } from './RecipientPicker';
 
-type Props = { classId: string; control: Control<NewNote> };
+type Props = { classId: string; form: UseFormReturn<NewNote> };
 
-export function NoteFields({ classId, control }: Props): ReactNode {
+export function NoteFields({ classId, form }: Props): ReactNode {
+  const { control } = form;
   const { field: visibility } = useController({ control, name: 'visibility' });
   const toId = useWatch({ control, name: 'toId' });
   const recipient = useClassmates(classId).data?.items.find(({ userId }) => userId === toId);
@@ -30,6 +32,7 @@ export function NoteFields({ classId, control }: Props): ReactNode {
         length={TEXT_LENGTHS.noteBody}
         multiline
       />
+      <StrengthChips form={form} />
       <Card hasDividers>
         <ToggleRow
           role="switch"

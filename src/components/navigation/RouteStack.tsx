@@ -20,6 +20,7 @@ const GUARDED_SCREENS: Record<string, keyof Permissions> = {
   classmates: 'hasClass',
   'student/[id]': 'hasClass',
   'edit-profile': 'isStudentInClass',
+  display: 'isTeaching',
   'tick-list': 'isTeaching',
   'school-details': 'isAdmin',
   terms: 'isAdmin',

@@ -6,6 +6,7 @@ import { formatDay } from '../../format/dates';
 import { capitalizeWord } from '../../format/names';
 import type { AccentTone } from '../../theme/colors';
 import { PausableGif } from '../shop/PausableGif';
+import { StrengthsCard } from '../strengths/StrengthsCard';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -27,6 +28,7 @@ export function ProfileSections({ profile }: Props): ReactNode {
   return (
     <>
       <AboutCard profile={profile} />
+      <StrengthsCard strengths={profile.ownerDetails?.strengths ?? []} />
       {profile.gifs.length > 0 && (
         <Card title="GIFs">
           <Row wraps gap={8}>

@@ -33,13 +33,17 @@ export function Column({
   );
 }
 
+type SplitProps = { main: ReactNode; side: ReactNode; isSideFirst?: boolean };
+
 /** A console's two columns, stacked on a narrow screen. */
-export function SplitColumns({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
+export function SplitColumns({ main, side, isSideFirst }: SplitProps): ReactNode {
   const isWide = useIsWide();
+  const sideColumn = <View style={[styles.stacked, isWide && styles.sideColumn]}>{side}</View>;
   return (
     <View style={isWide ? styles.split : styles.stacked}>
+      {isSideFirst && sideColumn}
       <View style={[styles.stacked, isWide && styles.mainColumn]}>{main}</View>
-      <View style={[styles.stacked, isWide && styles.sideColumn]}>{side}</View>
+      {!isSideFirst && sideColumn}
     </View>
   );
 }
