@@ -38,6 +38,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The rule protects Metro's inlining of EXPO_PUBLIC_* values; these files run in Node.
+    files: ['dev/serverProcess.ts', '{test,bench}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },

@@ -30,7 +30,7 @@ export const emailField = z
   .string()
   .max(254, 'Use at most 254 characters.')
   .overwrite(normalizeEmail)
-  .pipe(z.email('Enter an e-mail address, like name@school.example.'));
+  .pipe(z.email('Enter a complete e-mail address.'));
 
 /** A calendar day as YYYY-MM-DD. */
 export const dateField = z.iso
