@@ -43,6 +43,11 @@ module.exports = defineConfig([
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
+    // Playwright requires a destructuring pattern, even for a fixture with no dependencies.
+    files: ['test/browser/fixtures.ts'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },

@@ -16,5 +16,5 @@ export async function openSignInPage(url: string): Promise<SignInReturn | null> 
   const result = await openAuthSessionAsync(url, Linking.createURL('auth-return'), {
     preferEphemeralSession: true,
   });
-  return result.type === 'success' ? Linking.parse(result.url).queryParams : null;
+  return result.type === 'success' ? Object.fromEntries(new URL(result.url).searchParams) : null;
 }

@@ -7,17 +7,16 @@ import { START_TIME, startTestServer } from '../support/testServer';
 // Chromium itself logs every failed request, including those that a test provokes.
 const NETWORK_LOG = /Failed to load resource|WebSocket connection to/;
 
-export async function startBrowserTestServer({ env = {}, parts = {} } = {}) {
+async function startBrowserTestServer(parts = {}) {
   const port = await findFreePort();
   return startTestServer({
-    env: { PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}`, ...env },
+    env: { PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` },
     parts,
   });
 }
 
 export const test = baseTest.extend({
   workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const server = await startBrowserTestServer();
       await provide(server);
@@ -30,6 +29,13 @@ export const test = baseTest.extend({
   server: async ({ workerServer }, provide) => {
     workerServer.clock.set(START_TIME);
     await provide(workerServer);
+  },
+
+  /** Starts a server on an empty database, for this test alone. */
+  startOwnServer: async ({}, provide) => {
+    let server;
+    await provide(async (parts) => (server = await startBrowserTestServer(parts)));
+    await server?.close();
   },
 
   /** Opens a page on a new device. The test fails if the page logs a warning or an error. */

@@ -55,3 +55,20 @@ export async function composeNote(page, recipient, body, visibility) {
   await clickButton(page, 'Send');
   await page.waitForURL(/\/home/);
 }
+
+export async function uploadFile(page, buttonName, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
+}
+
+export async function buyAndWearFrame(page) {
+  await clickTab(page, 'Shop');
+  await clickTab(page, 'Frames');
+  await clickButton(page, 'Buy · 20 coins, Sunrise');
+  await clickButton(page, 'Buy for 20 coins');
+  await clickButton(page, 'Wear it now');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}

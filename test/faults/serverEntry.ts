@@ -9,7 +9,8 @@ const { ISSUER_URL, SUBMISSIONS_FILE, CLOCK_START, CLOCK_SPEED, REAL_START } = p
 void runUntilSignal(() =>
   startServer(process.env, {
     issuer: ISSUER_URL,
-    now: () => new Date(Date.parse(CLOCK_START) + (Date.now() - Number(REAL_START)) * Number(CLOCK_SPEED)),
+    now: () =>
+      new Date(Date.parse(CLOCK_START) + (Date.now() - Number(REAL_START)) * Number(CLOCK_SPEED)),
     classroomSource: {
       listSubmissions: async () => JSON.parse(await readFile(SUBMISSIONS_FILE, 'utf8')),
     },
