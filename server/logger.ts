@@ -9,6 +9,6 @@ function serializeError(error: unknown): object {
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino(
     { level, base: undefined, serializers: { err: serializeError } },
-    destination ?? pino.destination({ sync: false }),
+    destination ?? pino.destination({ sync: false, minLength: 8192, periodicFlush: 200 }),
   );
 }

@@ -53,7 +53,7 @@ export async function startServer(
 
     const jobs = createJobQueue(database.backgroundPool, logger);
     cleanupSteps.push(jobs.stop);
-    await migrateDatabase(database.sequelize, jobs.install);
+    await migrateDatabase(settings.DATABASE_URL, jobs.install);
 
     const context = createServerContext({
       settings,

@@ -1,17 +1,22 @@
-import { Pool, type ClientConfig, type PoolClient } from 'pg';
+import pg, { Pool, type ClientConfig, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
-import { Sequelize } from 'sequelize';
+import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
 
 import type { Settings } from '../settings';
 import { defineModels, type Models } from './models/defineModels';
+import { createStatementRegistry } from './statementRegistry';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const ACQUIRE_TIMEOUT_MS = 30_000;
+
+// Ends the wait on a connection whose packets are being dropped.
+const QUERY_TIMEOUT_MS = 30_000;
 
 const CLIENT_OPTIONS: ClientConfig = {
   application_name: 'upnod',
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
   // Frees the row locks of a server that lost its network in the middle of a transaction.
   idle_in_transaction_session_timeout: 60_000,
 };
@@ -21,14 +26,22 @@ export type Database = {
   models: Models;
   /** Connections for pg-boss and the Socket.IO adapter, which both need a `pg` pool. */
   backgroundPool: Pool;
+  /** Runs constant SQL with `$name` parameters as a prepared statement, and returns its rows. */
+  runQuery<Row extends object>(
+    sql: string,
+    values?: Record<string, unknown>,
+    transaction?: Transaction,
+  ): Promise<Row[]>;
   close(): Promise<void>;
 };
 
 export function connectDatabase(settings: Settings, logger: Logger): Database {
+  const statements = createStatementRegistry();
   const sequelize = new Sequelize(settings.DATABASE_URL, {
     logging: false,
+    dialectModule: { ...pg, Client: statements.Client },
     pool: { max: settings.DATABASE_POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS, idle: 300_000 },
-    dialectOptions: { ...CLIENT_OPTIONS },
+    dialectOptions: { ...CLIENT_OPTIONS, query_timeout: QUERY_TIMEOUT_MS },
     define: { underscored: true, timestamps: false, freezeTableName: true },
   });
   const backgroundPool = createBackgroundPool(settings.DATABASE_URL, logger);
@@ -37,6 +50,11 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
     sequelize,
     models: defineModels(sequelize),
     backgroundPool,
+    runQuery: (sql, values = {}, transaction) => {
+      const { text, parameterNames } = statements.register(sql);
+      const bind = parameterNames.map((name) => values[name]);
+      return sequelize.query(text, { bind, transaction, type: QueryTypes.SELECT });
+    },
     close: async () => {
       await Promise.all([sequelize.close(), backgroundPool.end()]);
     },

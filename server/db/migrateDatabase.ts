@@ -1,4 +1,4 @@
-import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 
 import { ACCOUNTS_AND_CLASSES } from './migrations/001-accounts-and-classes';
@@ -16,10 +16,12 @@ const MIGRATIONS: Record<string, string> = {
  * together, and also covers `installJobQueues`, which deadlocks when run concurrently.
  */
 export async function migrateDatabase(
-  sequelize: Sequelize,
+  databaseUrl: string,
   installJobQueues: () => Promise<void>,
 ): Promise<void> {
-  await sequelize.transaction(async (transaction) => {
+  // Its own connection, because a migration may outlast the query timeout of requests.
+  const sequelize = new Sequelize(databaseUrl, { logging: false });
+  const migration = sequelize.transaction(async (transaction) => {
     await sequelize.query(
       `SELECT pg_advisory_xact_lock(hashtext('upnod.migrations'));
        CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`,
@@ -40,6 +42,7 @@ export async function migrateDatabase(
     await new Umzug({ migrations, storage, logger: undefined }).up();
     await installJobQueues();
   });
+  await migration.finally(() => sequelize.close());
 }
 
 /** Umzug's SequelizeStorage would record a migration outside the migration's transaction. */

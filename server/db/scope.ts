@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
-import { QueryTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 
 import type { Database } from './connectDatabase';
 import type { Models } from './models/defineModels';
@@ -27,14 +27,14 @@ export type DatabaseScope = {
   load<Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key): Promise<Value>;
 };
 
-export function createPoolScope({ sequelize, models }: Database): DatabaseScope {
+export function createPoolScope({ runQuery, models }: Database): DatabaseScope {
   const loaders = new Map<unknown, unknown>();
 
   const scope: DatabaseScope = {
     models,
     transaction: undefined,
     cache: new LRUCache({ max: MAX_CACHE_ENTRIES }),
-    query: (sql, bind) => sequelize.query(sql, { bind, type: QueryTypes.SELECT }),
+    query: runQuery,
     load: <Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key) => {
       let loader = loaders.get(batchQuery) as DataLoader<Key, Value> | undefined;
       if (!loader) {
@@ -52,7 +52,7 @@ export function createPoolScope({ sequelize, models }: Database): DatabaseScope 
 }
 
 export function createTransactionScope(
-  { sequelize, models }: Database,
+  { runQuery, models }: Database,
   cache: DatabaseScope['cache'],
   transaction: Transaction,
 ): DatabaseScope {
@@ -60,7 +60,7 @@ export function createTransactionScope(
     models,
     transaction,
     cache,
-    query: (sql, bind) => sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+    query: (sql, bind) => runQuery(sql, bind, transaction),
     load: async <Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key) =>
       (await batchQuery(scope, [key]))[0] as Value,
   };

@@ -10,7 +10,7 @@ export const NEWEST_CURSOR = String(Number.MAX_SAFE_INTEGER);
 /** The cursor of the first page of an oldest-first list. */
 export const OLDEST_CURSOR = '0';
 
-export function buildPage<Row extends { seq: string }, Item>(
+export function buildPage<Row extends { seq: string | number }, Item>(
   rows: Row[],
   presentRow: (row: Row) => Item,
 ): Page<Item> {
@@ -18,7 +18,7 @@ export function buildPage<Row extends { seq: string }, Item>(
   const hasNextPage = rows.length > PAGE_SIZE;
   return {
     items: pageRows.map(presentRow),
-    nextCursor: hasNextPage ? (pageRows.at(-1)?.seq ?? null) : null,
+    nextCursor: hasNextPage ? String(pageRows.at(-1)?.seq) : null,
   };
 }
 

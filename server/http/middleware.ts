@@ -20,7 +20,24 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   };
 }
 
-export function createSecurityHeaders(settings: Settings): RequestHandler {
+/** The API never serves a document, so it leaves out the headers that apply only to one. */
+export function createApiSecurityHeaders(settings: Settings): RequestHandler {
+  return helmet({
+    contentSecurityPolicy: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xPoweredBy: false,
+    xXssProtection: false,
+    crossOriginResourcePolicy: !settings.WEB_APP_URL,
+  });
+}
+
+export function createPageSecurityHeaders(settings: Settings): RequestHandler {
   return helmet({
     contentSecurityPolicy: {
       directives: {
@@ -32,6 +49,6 @@ export function createSecurityHeaders(settings: Settings): RequestHandler {
         upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
       },
     },
-    crossOriginResourcePolicy: { policy: settings.WEB_APP_URL ? 'cross-origin' : 'same-origin' },
+    crossOriginResourcePolicy: !settings.WEB_APP_URL,
   });
 }

@@ -9,7 +9,11 @@ import type { UntypedRoute } from './route';
 
 export type RouteArguments = { params: Record<string, string>; query: unknown; body: unknown };
 
-type InputParser = (request: Request, response: Response) => Promise<RouteArguments>;
+type InputParser = (
+  request: Request,
+  response: Response,
+  query: unknown,
+) => Promise<RouteArguments>;
 
 /** Returns a function that reads and validates a request's path parameters, query and body. */
 export function createInputParser(route: UntypedRoute): InputParser {
@@ -33,9 +37,9 @@ export function createInputParser(route: UntypedRoute): InputParser {
     return request.body ?? Buffer.alloc(0);
   }
 
-  return async (request, response) => ({
+  return async (request, response, query) => ({
     params: parsePathParams(request.params),
-    query: route.query && parseWithSchema(route.query, request.query),
+    query: route.query && parseWithSchema(route.query, query),
     body: route.body || route.uploadLimit ? await readBody(request, response) : undefined,
   });
 }

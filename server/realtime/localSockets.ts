@@ -18,7 +18,7 @@ export function listRoomSockets(io: SocketServer, room: string, now: Date): Clie
   for (const socketId of io.sockets.adapter.rooms.get(room) ?? []) {
     const socket = io.sockets.sockets.get(socketId);
     if (!socket) continue;
-    if (socket.data.session.expiresAt > now) sockets.push(socket);
+    if (socket.data.session.expiresAt > now.getTime()) sockets.push(socket);
     else socket.disconnect(true);
   }
   return sockets;

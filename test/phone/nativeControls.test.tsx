@@ -9,7 +9,9 @@ async function pickDate(label, date) {
   if (Platform.OS === 'ios')
     return fireEvent(screen.getByLabelText(label), 'valueChange', {}, date);
   await pressControl(new RegExp(label));
-  await act(async () => jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange({}, date));
+  await act(async () =>
+    jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange({}, date),
+  );
 }
 
 test("the platform's date picker sets a calendar day in local time", async () => {

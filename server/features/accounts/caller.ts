@@ -3,18 +3,22 @@ import moment from 'moment-timezone';
 import type { Suspension } from '../../../contract/accounts';
 import { ROLES, type ReportReason, type Role } from '../../../contract/enums';
 import { createForbiddenError, HttpError } from '../../http/httpError';
+import type { ClassAccess } from '../classes/classAccess';
 
 export type Caller = {
   id: string;
   role: Role;
   schoolId: string | null;
   isAgeVerified: boolean;
-  suspendedUntil: Date | null;
+  /** An ISO 8601 time. */
+  suspendedUntil: string | null;
   suspensionReason: ReportReason | null;
+  /** For the class in the request's query. Reading it with the session saves a round trip. */
+  classAccess?: ClassAccess | null;
 };
 
 export const CALLER_COLUMNS = `users.id, users.role, users.school_id AS "schoolId",
-  users.birth_year IS NOT NULL AS "isAgeVerified", users.suspended_until AS "suspendedUntil",
+  users.birth_year IS NOT NULL AS "isAgeVerified", to_json(users.suspended_until) AS "suspendedUntil",
   users.suspension_reason AS "suspensionReason"`;
 
 /** `session` is the only level that admits a user who has not passed the age check. */
@@ -44,9 +48,9 @@ export function authorizeCaller(caller: Caller, policy: RoutePolicy, now: Date):
 }
 
 export function getActiveSuspension(caller: Caller, now: Date): Suspension | null {
-  const { suspendedUntil, suspensionReason } = caller;
-  if (!suspendedUntil || !suspensionReason || suspendedUntil <= now) return null;
-  return { until: suspendedUntil.toISOString(), reason: suspensionReason };
+  if (!caller.suspendedUntil || !caller.suspensionReason) return null;
+  const endTime = new Date(caller.suspendedUntil);
+  return endTime > now ? { until: endTime.toISOString(), reason: caller.suspensionReason } : null;
 }
 
 export function assertNotSuspended(caller: Caller, now: Date): void {

@@ -22,13 +22,23 @@ export type ClassPermission = 'viewer' | 'student' | 'teacher';
 
 type AccessKey = { classId: string; userId: string | null };
 
+const CLASS_ACCESS_QUERY = `
+  SELECT (SELECT to_json(access)
+          FROM (${buildClassAccessSql('requested.class_id', 'requested.user_id')}) AS access) AS access
+  FROM unnest($classIds::uuid[], $userIds::uuid[])
+    WITH ORDINALITY AS requested (class_id, user_id, position)
+  ORDER BY position`;
+
 export async function requireClassAccess(
   scope: DatabaseScope,
   caller: Caller,
   classId: string,
   permission: ClassPermission,
 ): Promise<ClassAccess> {
-  const access = await scope.load(queryClassAccess, { classId, userId: caller.id });
+  const access =
+    caller.classAccess?.classId === classId
+      ? caller.classAccess
+      : await scope.load(queryClassAccess, { classId, userId: caller.id });
   return authorizeClassAccess(access, caller, permission);
 }
 
@@ -56,25 +66,25 @@ export function hasClassPermission(
   return permission === 'student' ? isStudent : isTeacher;
 }
 
+/** Returns SQL that selects the ClassAccess columns for the given SQL expressions. */
+export function buildClassAccessSql(classId: string, userId: string): string {
+  const isOwnRow = `class_id = classes.id AND user_id = ${userId}`;
+  return `SELECT id AS "classId", name AS "className", school_id AS "schoolId",
+            is_archived AS "isArchived",
+            (SELECT calendar_version FROM schools WHERE id = classes.school_id) AS "calendarVersion",
+            roster AS "rosterVersion", scores AS "scoresVersion", feed AS "feedVersion",
+            (SELECT status FROM memberships WHERE ${isOwnRow}) AS "membershipStatus",
+            (SELECT true FROM class_teachers WHERE ${isOwnRow}) IS TRUE AS "isTeacher"
+          FROM classes JOIN class_versions ON class_id = id WHERE id = ${classId}`;
+}
+
 export async function queryClassAccess(
   scope: DatabaseScope,
   keys: readonly AccessKey[],
 ): Promise<(ClassAccess | undefined)[]> {
-  const rows = await scope.query<ClassAccess & { index: number }>(
-    `SELECT requested.position::int - 1 AS index, classes.id AS "classId",
-            classes.name AS "className", school_id AS "schoolId", is_archived AS "isArchived",
-            (SELECT calendar_version FROM schools WHERE id = school_id) AS "calendarVersion",
-            roster AS "rosterVersion", scores AS "scoresVersion", feed AS "feedVersion",
-            (SELECT status FROM memberships
-             WHERE class_id = classes.id AND user_id = requested.user_id) AS "membershipStatus",
-            EXISTS (SELECT FROM class_teachers
-                    WHERE class_id = classes.id AND user_id = requested.user_id) AS "isTeacher"
-     FROM unnest($classIds::uuid[], $userIds::uuid[])
-       WITH ORDINALITY AS requested (class_id, user_id, position)
-     JOIN classes ON classes.id = requested.class_id
-     JOIN class_versions ON class_versions.class_id = classes.id`,
-    { classIds: keys.map((key) => key.classId), userIds: keys.map((key) => key.userId) },
-  );
-  const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
-  return keys.map((_, index) => rowsByIndex.get(index));
+  const rows = await scope.query<{ access: ClassAccess | null }>(CLASS_ACCESS_QUERY, {
+    classIds: keys.map((key) => key.classId),
+    userIds: keys.map((key) => key.userId),
+  });
+  return rows.map(({ access }) => access ?? undefined);
 }

@@ -1,5 +1,6 @@
 import { feedQuerySchema, type FeedRoutes } from '../../../contract/feed';
 import type { RouteTable } from '../../http/route';
+import { sendJson } from '../../http/sendJson';
 import { requireClassAccess } from '../classes/classAccess';
 import { listClassPosts } from '../posts/listPosts';
 import { listPublicNotes } from './listPublicNotes';
@@ -10,9 +11,11 @@ export const feedRoutes: RouteTable<FeedRoutes> = {
     query: feedQuerySchema,
     handle: async (context, { caller, query }) => {
       const access = await requireClassAccess(context, caller, query.classId, 'viewer');
-      return query.tab === 'notes'
-        ? listPublicNotes(context, access, query.cursor)
-        : listClassPosts(context, caller, query.classId, query.cursor);
+      if (query.tab === 'posts')
+        return listClassPosts(context, caller, query.classId, query.cursor);
+
+      const json = await listPublicNotes(context, access, query.cursor);
+      return (response) => sendJson(response, json);
     },
   },
 };

@@ -9,7 +9,7 @@ import { requireClassAccess, type ClassAccess } from '../classes/classAccess';
 import { loadActiveStudents } from '../classes/roster';
 import { loadCalendar } from '../schools/calendar';
 import { queryClassScores } from './classScores';
-import { rankStudents, type Ranking } from './rankStudents';
+import { isSuspended, rankStudents, type Ranking } from './rankStudents';
 
 const UNRANKED: Standing = { rank: null, total: 0 };
 
@@ -33,22 +33,26 @@ export async function loadClassRanking(
   const now = context.now();
   const { currentTerm } = await loadCalendar(context, access, now);
   const students = await loadActiveStudents(context, access);
-  const { scores, goal } = await readVersioned(
-    context,
-    `scores:${classId}`,
-    `${currentTerm.id}:${scoresVersion}`,
-    () => context.load(queryClassScores, { classId, termId: currentTerm.id }),
-  );
+  const version = rosterVersion + scoresVersion;
+  // A suspension runs out with no write, so the number still running is part of the cache version.
+  const suspendedCount = students.filter((student) => isSuspended(student, now)).length;
+  const cacheVersion = `${access.calendarVersion}:${currentTerm.id}:${version}:${suspendedCount}`;
 
-  const { entries, standings } = rankStudents(students, scores, now);
-  return {
-    classId,
-    version: rosterVersion + scoresVersion,
-    termName: currentTerm.name,
-    top: entries.slice(0, LEADERBOARD_SIZE),
-    goal: goal && { ...goal, currentPoints: sumBy([...standings.values()], 'total') },
-    standings,
-  };
+  return readVersioned(context, `ranking:${classId}`, cacheVersion, async () => {
+    const { scores, goal } = await context.load(queryClassScores, {
+      classId,
+      termId: currentTerm.id,
+    });
+    const { entries, standings } = rankStudents(students, scores, now);
+    return {
+      classId,
+      version,
+      termName: currentTerm.name,
+      top: entries.slice(0, LEADERBOARD_SIZE),
+      goal: goal && { ...goal, currentPoints: sumBy([...standings.values()], 'total') },
+      standings,
+    };
+  });
 }
 
 export function presentLeaderboard(ranking: ClassRanking, viewerId: string): Leaderboard {

@@ -28,10 +28,15 @@ export function rankStudents(
 
   const ranking: Ranking = { entries: [], standings: new Map() };
   for (const { student, total } of ordered) {
-    const standing = { rank: total > 0 ? ranking.entries.length + 1 : null, total };
-    const isSuspended = student.suspendedUntil !== null && student.suspendedUntil > now;
-    ranking.standings.set(student.person.userId, standing);
-    if (!isSuspended) ranking.entries.push({ ...student.person, ...standing });
+    const { userId, displayName, avatarUrl, frameUrl } = student.person;
+    const rank = total > 0 ? ranking.entries.length + 1 : null;
+    ranking.standings.set(userId, { rank, total });
+    if (isSuspended(student, now)) continue;
+    ranking.entries.push({ userId, displayName, avatarUrl, frameUrl, rank, total });
   }
   return ranking;
+}
+
+export function isSuspended({ suspendedUntil }: ActiveStudent, now: Date): boolean {
+  return suspendedUntil !== null && suspendedUntil > now;
 }
