@@ -23,7 +23,7 @@ export type DatabaseScope = {
   cache: LRUCache<string, { version: string | number; value: unknown }>;
   /** Runs SQL with `$name` bind parameters and returns its rows. */
   query<Row extends object>(sql: string, bind?: BindValues): Promise<Row[]>;
-  /** Reads one key. On the pool, loads made in one event loop iteration share a query. */
+  /** Reads one key. On the pool, concurrent loads share a query. */
   load<Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key): Promise<Value>;
 };
 
@@ -38,17 +38,32 @@ export function createPoolScope({ runQuery, models }: Database): DatabaseScope {
     load: <Key, Value>(batchQuery: BatchQuery<Key, Value>, key: Key) => {
       let loader = loaders.get(batchQuery) as DataLoader<Key, Value> | undefined;
       if (!loader) {
-        loader = new DataLoader((keys) => batchQuery(scope, keys), {
-          cache: false,
-          maxBatchSize: MAX_BATCH_SIZE,
-          batchScheduleFn: (dispatch) => setImmediate(dispatch),
-        });
+        loader = createBatchLoader((keys) => batchQuery(scope, keys));
         loaders.set(batchQuery, loader);
       }
       return loader.load(key);
     },
   };
   return scope;
+}
+
+/** Runs one batch at a time. Keys that arrive meanwhile form the next, so batches grow with load. */
+function createBatchLoader<Key, Value>(
+  runBatch: (keys: readonly Key[]) => Promise<Value[]>,
+): DataLoader<Key, Value> {
+  let previousBatch: Promise<unknown> = Promise.resolve();
+  return new DataLoader(
+    (keys) => {
+      const values = runBatch(keys);
+      previousBatch = Promise.allSettled([values]);
+      return values;
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: (dispatch) => void previousBatch.then(() => setImmediate(dispatch)),
+    },
+  );
 }
 
 export function createTransactionScope(

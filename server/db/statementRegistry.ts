@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { Client, type QueryConfig } from 'pg';
+import { Client, type ClientConfig, type QueryConfig } from 'pg';
 
 const NAMED_PARAMETER = /\$(\w+)/g;
 
@@ -9,7 +9,7 @@ type StatementRegistry = {
   /** Marks `sql` to be prepared, and returns it with its `$name` parameters numbered. */
   register(sql: string): Statement;
   /** A `pg` client that prepares the registered statements, for Sequelize's `dialectModule`. */
-  Client: typeof Client;
+  Client: new (config?: ClientConfig) => Client;
 };
 
 /** Sequelize cannot prepare statements, and planning our queries costs more than running them. */
@@ -26,6 +26,11 @@ export function createStatementRegistry(): StatementRegistry {
   });
 
   class PreparingClient extends Client {
+    constructor(config?: ClientConfig) {
+      // Statements issued together in a transaction run in order, without a round trip each.
+      super({ ...config, pipeline: true });
+    }
+
     // `never` satisfies every overload of Client.query, whose result is passed through.
     override query(text: unknown, ...rest: unknown[]): never {
       const name = namesByText.get(text);

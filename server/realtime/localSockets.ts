@@ -2,11 +2,10 @@ import type { Server, Socket } from 'socket.io';
 
 import type { SocketEventName, SocketPayloads } from '../../contract/events';
 import type { Session } from '../features/accounts/sessions';
-import type { ChangeSet } from './changeSet';
 
 type ClientEvents = Record<string, never>;
 type ServerEvents = Record<SocketEventName, (payload: SocketPayloads[SocketEventName]) => void>;
-type ClusterEvents = { commit: (changeSet: ChangeSet) => void };
+type ClusterEvents = { commit: (changeSetJson: string) => void };
 type SocketData = { tokenHash: string; session: Session; initialRooms: string[] };
 
 export type SocketServer = Server<ClientEvents, ServerEvents, ClusterEvents, SocketData>;

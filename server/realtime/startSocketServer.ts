@@ -48,10 +48,11 @@ export async function startSocketServer(
   });
 
   const applyChangeSet = createChangeSetQueue(context, io);
-  io.on('commit', applyChangeSet);
+  io.on('commit', (json) => applyChangeSet(JSON.parse(json)));
   context.commits.on('commit', (changeSet) => {
     if (Object.values(changeSet).every((entries) => entries.length === 0)) return;
-    io.serverSideEmit('commit', changeSet);
+    // The adapter would walk and encode an object several times; a string passes straight through.
+    io.serverSideEmit('commit', JSON.stringify(changeSet));
     applyChangeSet(changeSet);
   });
 

@@ -5,10 +5,12 @@ import type { SentNote } from '../../../contract/notes';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/httpError';
 import { runTransaction } from '../../unitOfWork';
-import { sendNotes, type NoteRequest } from './sendNotes';
+import { listUserIds, sendNotes, type NoteRequest } from './sendNotes';
 
 const MAX_BATCH_SIZE = 64;
-const MAX_CONCURRENT_BATCHES = 2;
+const MAX_CONCURRENT_BATCHES = 3;
+// A smaller batch is cheaper to hold until the running one ends than to commit beside it.
+const MIN_CONCURRENT_BATCH_SIZE = 12;
 
 type QueuedNote = NoteRequest & { resolve(note: SentNote): void; reject(error: unknown): void };
 
@@ -20,22 +22,33 @@ export function createNoteQueue(
   context: ServerContext,
 ): (request: NoteRequest) => Promise<SentNote> {
   let waiting: QueuedNote[] = [];
-  let runningBatchCount = 0;
+  let scheduledStart: ReturnType<typeof setImmediate> | undefined;
+  const runningBatches = new Set<QueuedNote[]>();
 
-  async function drainQueue(): Promise<void> {
-    runningBatchCount += 1;
-    while (waiting.length > 0) {
-      const batch = uniqBy(waiting, (request) => request.senderId).slice(0, MAX_BATCH_SIZE);
-      waiting = difference(waiting, batch);
-      await commitBatch(context, batch);
-    }
-    runningBatchCount -= 1;
+  function startNextBatch(): void {
+    if (runningBatches.size >= MAX_CONCURRENT_BATCHES) return;
+    // A note whose user a running batch has locked would make its whole batch wait.
+    const lockedIds = new Set([...runningBatches].flat().flatMap(listUserIds));
+    const unblocked = waiting.filter(
+      (request) => !listUserIds(request).some((id) => lockedIds.has(id)),
+    );
+    const batch = uniqBy(unblocked, (request) => request.senderId).slice(0, MAX_BATCH_SIZE);
+    if (batch.length < (runningBatches.size > 0 ? MIN_CONCURRENT_BATCH_SIZE : 1)) return;
+
+    waiting = difference(waiting, batch);
+    runningBatches.add(batch);
+    void commitBatch(context, batch).then(() => {
+      runningBatches.delete(batch);
+      startNextBatch();
+    });
   }
 
   return (request) =>
     new Promise((resolve, reject) => {
-      waiting.push({ ...request, resolve, reject });
-      if (runningBatchCount < MAX_CONCURRENT_BATCHES) void drainQueue();
+      waiting.push({ resolve, reject, ...request });
+      // Deferred, so that requests which were authenticated together also start together.
+      clearImmediate(scheduledStart);
+      scheduledStart = setImmediate(startNextBatch);
     });
 }
 

@@ -21,25 +21,31 @@ export type AcceptedNote = {
 export async function saveNotes(work: UnitOfWork, accepted: AcceptedNote[]): Promise<void> {
   if (accepted.length === 0) return;
 
-  const rows = accepted.map(({ id, note, sender }) => ({ ...note, id, fromId: sender.id }));
+  const senderDays = accepted.map(({ sender, calendar }) => ({
+    userId: sender.id,
+    day: calendar.today,
+  }));
+  await Promise.all([
+    insertNotes(work, accepted),
+    incrementDailyCounts(work, 'note', senderDays),
+    awardPoints(work, accepted.flatMap(listEarnings)),
+    notifyUsers(work, accepted.map(buildNotification)),
+  ]);
+
+  for (const { id, note } of accepted) {
+    work.emit(getUserRoom(note.toId), 'note:received', { id, classId: note.classId });
+    if (note.visibility === 'public') work.changedClasses.feed.add(note.classId);
+  }
+}
+
+async function insertNotes(work: UnitOfWork, accepted: AcceptedNote[]): Promise<void> {
+  const rows = accepted.map(({ id, note, sender }) => ({ id, fromId: sender.id, ...note }));
   await work.query(
     `INSERT INTO notes (id, class_id, from_id, to_id, body, visibility, gif_item_id, strength, created_at)
      SELECT *, $now FROM json_to_recordset($rows) AS note (id uuid, "classId" uuid, "fromId" uuid,
        "toId" uuid, body text, visibility text, "gifItemId" uuid, strength text)`,
     { rows: JSON.stringify(rows), now: work.now },
   );
-  await incrementDailyCounts(
-    work,
-    'note',
-    accepted.map(({ sender, calendar }) => ({ userId: sender.id, day: calendar.today })),
-  );
-  await awardPoints(work, accepted.flatMap(listEarnings));
-  await notifyUsers(work, accepted.map(buildNotification));
-
-  for (const { id, note } of accepted) {
-    work.emit(getUserRoom(note.toId), 'note:received', { id, classId: note.classId });
-    if (note.visibility === 'public') work.changedClasses.feed.add(note.classId);
-  }
 }
 
 function listEarnings({ id, note, sender, calendar, points }: AcceptedNote): Earning[] {

@@ -27,21 +27,22 @@ export type NoteRequest = {
 type Outcomes = Map<NoteRequest, SentNote | HttpError>;
 type AuthorizedNote = Omit<AcceptedNote, 'id' | 'points'> & { request: NoteRequest };
 
+export function listUserIds({ senderId, note }: NoteRequest): string[] {
+  return [senderId, note.toId];
+}
+
 /**
  * Sends a batch of notes and returns the outcome of each. Senders must be distinct, because a
  * note's points depend on its sender's previous note.
  */
 export async function sendNotes(work: UnitOfWork, requests: NoteRequest[]): Promise<Outcomes> {
   const outcomes: Outcomes = new Map();
-  await lockUsers(
-    work,
-    requests.flatMap(({ senderId, note }) => [senderId, note.toId]),
-  );
+  await lockUsers(work, requests.flatMap(listUserIds));
 
   const authorizedNotes = await authorizeSenders(work, requests, outcomes);
   const factsList = await queryNoteFacts(
     work,
-    authorizedNotes.map(({ note, sender, calendar }) => ({ ...note, fromId: sender.id, calendar })),
+    authorizedNotes.map(({ note, sender, calendar }) => ({ fromId: sender.id, calendar, ...note })),
   );
 
   const acceptedNotes: AcceptedNote[] = [];
@@ -59,8 +60,7 @@ export async function sendNotes(work: UnitOfWork, requests: NoteRequest[]): Prom
     }
   }
 
-  await saveNotes(work, acceptedNotes);
-  await storeResponses(work, responses);
+  await Promise.all([saveNotes(work, acceptedNotes), storeResponses(work, responses)]);
   return outcomes;
 }
 
@@ -70,14 +70,16 @@ async function authorizeSenders(
   requests: NoteRequest[],
   outcomes: Outcomes,
 ): Promise<AuthorizedNote[]> {
-  const storedResponses = await findStoredResponses(
-    work,
-    requests.flatMap((request) => request.idempotency ?? []),
-  );
-  const accessList = await queryClassAccess(
-    work,
-    requests.map(({ senderId, note }) => ({ classId: note.classId, userId: senderId })),
-  );
+  const [storedResponses, accessList] = await Promise.all([
+    findStoredResponses(
+      work,
+      requests.flatMap((request) => request.idempotency ?? []),
+    ),
+    queryClassAccess(
+      work,
+      requests.map(({ senderId, note }) => ({ classId: note.classId, userId: senderId })),
+    ),
+  ]);
 
   const authorizedNotes: AuthorizedNote[] = [];
   for (const [index, request] of requests.entries()) {

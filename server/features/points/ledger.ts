@@ -29,7 +29,7 @@ export async function awardPoints(work: UnitOfWork, earnings: Earning[]): Promis
   );
   const rows = earnings
     .filter((earning) => users.has(earning.userId))
-    .map((earning) => ({ ...earning, type: POINT_TYPE_BY_REASON[earning.reason] }));
+    .map((earning) => ({ type: POINT_TYPE_BY_REASON[earning.reason], ...earning }));
 
   return insertEvents(
     work,
