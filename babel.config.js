@@ -1,2 +1,5 @@
-// Metro applies this preset by default; Jest needs it named.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Jest runs CommonJS, which has no import().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

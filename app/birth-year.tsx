@@ -1,16 +1,16 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 
-import { birthYearSchema } from '../contract/accounts';
 import { signOut } from '../src/api/signIn';
-import { Button, WriteButton } from '../src/components/ui/Button';
+import { Button } from '../src/components/ui/Button';
 import { ConfirmSheet } from '../src/components/ui/Confirmation';
-import { Field } from '../src/components/ui/Field';
+import { FormInteger } from '../src/components/ui/FormInteger';
 import { Picker } from '../src/components/ui/Picker';
 import { Screen } from '../src/components/ui/Screen';
 import { StatusMessage } from '../src/components/ui/StatusMessage';
-import { TextBox } from '../src/components/ui/TextBox';
+import { SubmitButton } from '../src/components/ui/SubmitButton';
 import { formatFirstName } from '../src/format/names';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useAccount, useSubmitBirthDate } from '../src/hooks/useAccount';
 
 const MONTH_OPTIONS = moment.months().map((label, index) => ({ value: index + 1, label }));
@@ -19,25 +19,24 @@ const MONTH_OPTIONS = moment.months().map((label, index) => ({ value: index + 1,
 export default function BirthYearRoute(): ReactNode {
   const { user } = useAccount();
   const submission = useSubmitBirthDate();
-  const [yearText, setYearText] = useState('');
-  const [yearError, setYearError] = useState<string>();
+  const { control, handleSubmit, getValues } = useValidatedForm('birthYear', {});
   const [birthMonth, setBirthMonth] = useState<number>();
   const [needsMonth, setNeedsMonth] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const birthDate = { birthYear: Number(yearText), birthMonth };
 
-  function askToConfirm(): void {
-    const message = birthYearSchema.safeParse(birthDate).error?.issues[0]?.message;
-    setYearError(message);
-    setIsConfirming(message === undefined);
+  const askToConfirm = handleSubmit(() => {
     submission.reset();
-  }
+    setIsConfirming(true);
+  });
 
   function submitAnswer(): void {
-    submission.mutate(birthDate, {
-      onSuccess: (result) => setNeedsMonth(result.needsMonth),
-      onSettled: () => setIsConfirming(false),
-    });
+    submission.mutate(
+      { ...getValues(), birthMonth },
+      {
+        onSuccess: (result) => setNeedsMonth(result.needsMonth),
+        onSettled: () => setIsConfirming(false),
+      },
+    );
   }
 
   return (
@@ -46,9 +45,9 @@ export default function BirthYearRoute(): ReactNode {
       subtitle={`Hi, ${formatFirstName(user.displayName)}`}
       action={<Button label="Sign out" variant="text" isCompact onPress={signOut} />}
       footer={
-        <WriteButton
+        <SubmitButton
           label="Continue"
-          isBusy={submission.isPending}
+          write={submission}
           isDisabled={needsMonth && birthMonth === undefined}
           onPress={needsMonth ? submitAnswer : askToConfirm}
         />
@@ -59,20 +58,16 @@ export default function BirthYearRoute(): ReactNode {
         title="What year were you born?"
         message="We ask once. Your classmates never see it."
       />
-      <Field label="Birth year" error={yearError ?? submission.error?.message}>
-        <TextBox
-          label="Birth year"
-          placeholder="YYYY"
-          inputMode="numeric"
-          autoComplete="off"
-          maxLength={4}
-          readOnly={needsMonth}
-          isInvalid={yearError !== undefined}
-          value={yearText}
-          onChangeText={setYearText}
-          onSubmitEditing={askToConfirm}
-        />
-      </Field>
+      <FormInteger
+        control={control}
+        name="birthYear"
+        label="Birth year"
+        placeholder="YYYY"
+        autoComplete="off"
+        maxLength={4}
+        readOnly={needsMonth}
+        onSubmitEditing={() => askToConfirm()}
+      />
       {needsMonth && (
         <Picker
           label="Birth month"
@@ -83,7 +78,7 @@ export default function BirthYearRoute(): ReactNode {
       )}
       {isConfirming && (
         <ConfirmSheet
-          title={`Were you born in ${yearText}?`}
+          title={`Were you born in ${getValues('birthYear')}?`}
           message="Check it carefully. You can't change it afterwards."
           confirmLabel="Yes, that's right"
           write={submission}

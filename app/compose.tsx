@@ -1,12 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import type { FeedSection } from '../contract/feed';
-import { newNoteSchema } from '../contract/notes';
 import { POINT_VALUES } from '../contract/points';
-import { newPostSchema, type NewPost } from '../contract/posts';
 import { NoteEarningHint } from '../src/components/compose/NoteEarningHint';
 import { NoteFields } from '../src/components/compose/NoteFields';
 import { PostFields } from '../src/components/compose/PostFields';
@@ -18,6 +14,7 @@ import { NoticeLayer } from '../src/components/ui/NoticeLayer';
 import { Screen } from '../src/components/ui/Screen';
 import { SectionTabs } from '../src/components/ui/SectionTabs';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useCurrentClass } from '../src/hooks/useAccount';
 import { useSendNote } from '../src/hooks/useNotes';
 import { useSubmitPost } from '../src/hooks/usePosts';
@@ -35,22 +32,16 @@ export default function ComposeRoute(): ReactNode {
   const [section, setSection] = useState<FeedSection>('notes');
 
   const noteWrite = useSendNote();
-  const noteForm = useForm({
-    resolver: zodResolver(newNoteSchema),
-    defaultValues: {
-      classId,
-      toId: to,
-      body: '',
-      visibility: 'private',
-      gifItemId: null,
-      strength: null,
-    },
+  const noteForm = useValidatedForm('newNote', {
+    classId,
+    toId: to,
+    body: '',
+    visibility: 'private',
+    gifItemId: null,
+    strength: null,
   });
   const postWrite = useSubmitPost();
-  const postForm = useForm<NewPost>({
-    resolver: zodResolver(newPostSchema),
-    defaultValues: { classId, kind: 'tip', title: '', body: '' },
-  });
+  const postForm = useValidatedForm('newPost', { classId, kind: 'tip', title: '', body: '' });
 
   const { dirtyFields: noteChanges } = noteForm.formState;
   const { dirtyFields: postChanges } = postForm.formState;

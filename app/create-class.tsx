@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { newClassSchema } from '../contract/classes';
 import { TEXT_LENGTHS } from '../contract/limits';
 import { getPermissions } from '../src/components/navigation/permissions';
 import { OnboardingScreen } from '../src/components/signIn/OnboardingScreen';
 import { FormInput } from '../src/components/ui/FormInput';
 import { StatusMessage } from '../src/components/ui/StatusMessage';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useAccount, useViewer } from '../src/hooks/useAccount';
 import { useCreateClass } from '../src/hooks/useClasses';
 import { selectClass } from '../src/stores/sessionStore';
@@ -17,10 +15,7 @@ import { selectClass } from '../src/stores/sessionStore';
 export default function CreateClassRoute(): ReactNode {
   const { hasTabs } = getPermissions(useViewer());
   const creation = useCreateClass();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newClassSchema),
-    defaultValues: { name: '' },
-  });
+  const { control, handleSubmit } = useValidatedForm('newClass', { name: '' });
   const submitForm = handleSubmit(({ name }) => creation.mutate(name));
 
   // The roster's guard opens only once the account lists the new class.

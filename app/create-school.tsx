@@ -1,10 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { TEXT_LENGTHS } from '../contract/limits';
-import { newSchoolSchema } from '../contract/schools';
 import { TimeZonePicker } from '../src/components/school/TimeZonePicker';
 import { OnboardingScreen } from '../src/components/signIn/OnboardingScreen';
 import { Card } from '../src/components/ui/Card';
@@ -12,17 +9,15 @@ import { FormDate } from '../src/components/ui/FormDate';
 import { FormInput } from '../src/components/ui/FormInput';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
 import { suggestTermDates } from '../src/format/dates';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useCreateSchool } from '../src/hooks/useSchool';
 
 export default function CreateSchoolRoute(): ReactNode {
   const creation = useCreateSchool();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newSchoolSchema),
-    defaultValues: {
-      name: '',
-      timeZone: getCalendars()[0].timeZone ?? 'UTC',
-      term: { name: 'Term 1', ...suggestTermDates() },
-    },
+  const { control, handleSubmit } = useValidatedForm('newSchool', {
+    name: '',
+    timeZone: getCalendars()[0].timeZone ?? 'UTC',
+    term: { name: 'Term 1', ...suggestTermDates() },
   });
 
   return (

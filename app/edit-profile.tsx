@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { MBTI_CODES, ZODIAC_SIGNS } from '../contract/enums';
 import { TEXT_LENGTHS } from '../contract/limits';
-import { profileFieldsSchema, type Profile } from '../contract/profiles';
+import type { Profile } from '../contract/profiles';
 import { OutfitPicker } from '../src/components/profile/OutfitPicker';
 import { TagInput } from '../src/components/profile/TagInput';
 import { Card } from '../src/components/ui/Card';
@@ -18,6 +17,7 @@ import { Screen } from '../src/components/ui/Screen';
 import { leaveScreen } from '../src/components/ui/ScreenHeader';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
 import { capitalizeWord } from '../src/format/names';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useAccount, useCurrentClass } from '../src/hooks/useAccount';
 import { useSaveProfile, useStudentProfile } from '../src/hooks/useProfiles';
 
@@ -47,10 +47,7 @@ export default function EditProfileRoute(): ReactNode {
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const save = useSaveProfile();
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(profileFieldsSchema),
-    defaultValues: profileFieldsSchema.parse(profile),
-  });
+  const { control, handleSubmit, setValue, formState } = useValidatedForm('profileFields', profile);
   const [avatarItemId, frameItemId, zodiac, mbti, interests, activities] = useWatch({
     control,
     name: ['avatarItemId', 'frameItemId', 'zodiac', 'mbti', 'interests', 'activities'],
@@ -84,12 +81,14 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           label="Interests"
           placeholder="Add an interest"
           value={interests}
+          fieldError={formState.errors.interests}
           onChange={(tags) => setValue('interests', tags, AS_USER_EDIT)}
         />
         <TagInput
           label="Activities"
           placeholder="Add an activity"
           value={activities}
+          fieldError={formState.errors.activities}
           onChange={(tags) => setValue('activities', tags, AS_USER_EDIT)}
         />
         <Picker

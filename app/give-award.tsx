@@ -1,13 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 
-import {
-  newAwardSchema,
-  type AwardCandidate,
-  type CandidatesQuery,
-  type NewAward,
-} from '../contract/awards';
+import type { AwardCandidate, CandidatesQuery, NewAward } from '../contract/awards';
 import { TEXT_LENGTHS } from '../contract/limits';
 import { FramedAvatar } from '../src/components/people/FramedAvatar';
 import { Card } from '../src/components/ui/Card';
@@ -22,6 +16,7 @@ import { leaveScreen } from '../src/components/ui/ScreenHeader';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
 import { isolateName } from '../src/format/names';
 import { formatPointSources } from '../src/format/points';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useAccount } from '../src/hooks/useAccount';
 import { useAwardCandidates, useGiveAward } from '../src/hooks/useAwards';
 import { useClasses } from '../src/hooks/useClasses';
@@ -45,9 +40,11 @@ export default function GiveAwardRoute(): ReactNode {
   const award = useGiveAward();
   const termsQuery = useTerms();
   const classesQuery = useClasses();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(newAwardSchema),
-    defaultValues: { termId: useAccount().term?.id ?? '', classId: '', userId: '', prize: '' },
+  const { control, handleSubmit, formState } = useValidatedForm('newAward', {
+    termId: useAccount().term?.id ?? '',
+    classId: '',
+    userId: '',
+    prize: '',
   });
   const { field: term } = useController({ control, name: 'termId' });
   const { field: schoolClass, fieldState: classState } = useController({

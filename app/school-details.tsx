@@ -1,9 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { TEXT_LENGTHS } from '../contract/limits';
-import { schoolChangesSchema } from '../contract/schools';
 import { TimeZonePicker } from '../src/components/school/TimeZonePicker';
 import { Card } from '../src/components/ui/Card';
 import { FormExitGuard } from '../src/components/ui/FormExitGuard';
@@ -11,16 +8,14 @@ import { FormInput } from '../src/components/ui/FormInput';
 import { Screen } from '../src/components/ui/Screen';
 import { leaveScreen } from '../src/components/ui/ScreenHeader';
 import { SubmitButton } from '../src/components/ui/SubmitButton';
+import { useValidatedForm } from '../src/forms/useValidatedForm';
 import { useAccount } from '../src/hooks/useAccount';
 import { useUpdateSchool } from '../src/hooks/useSchool';
 
 export default function SchoolDetailsRoute(): ReactNode {
   const { school } = useAccount();
   const update = useUpdateSchool();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schoolChangesSchema),
-    defaultValues: schoolChangesSchema.parse(school),
-  });
+  const { control, handleSubmit, formState } = useValidatedForm('schoolChanges', { ...school });
 
   return (
     <Screen

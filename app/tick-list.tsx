@@ -2,9 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import type { Person } from '../contract/common';
-import { assignmentNameField, type PreviewAssignment } from '../contract/homework';
+import type { PreviewAssignment } from '../contract/homework';
+import { TEXT_LENGTHS } from '../contract/limits';
 import { POINT_VALUES } from '../contract/points';
-import { formatCount } from '../contract/text';
+import { findTextError, formatCount } from '../contract/text';
 import { GradebookCard } from '../src/components/homework/GradebookCard';
 import { PaidRow, TickRow } from '../src/components/homework/TickRow';
 import { Button } from '../src/components/ui/Button';
@@ -55,7 +56,7 @@ function TickListForm({ initialName }: { initialName: string }): ReactNode {
   }
 
   function submitList(): void {
-    const message = assignmentNameField.safeParse(name).error?.issues[0]?.message;
+    const message = findTextError(name, TEXT_LENGTHS.assignment);
     setNameError(message);
     if (!message)
       payment.mutate(

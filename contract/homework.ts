@@ -4,7 +4,7 @@ import type { SyncResult } from './enums';
 import { createTextField, idField, userIdsField } from './fields';
 import { TEXT_LENGTHS } from './limits';
 
-export const assignmentNameField = createTextField(TEXT_LENGTHS.assignment);
+const assignmentNameField = createTextField(TEXT_LENGTHS.assignment);
 
 export const tickListSchema = z.object({ assignment: assignmentNameField, userIds: userIdsField });
 export const assignmentQuerySchema = z.object({ name: assignmentNameField });

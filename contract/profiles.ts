@@ -6,7 +6,7 @@ import { createTextField, idField, type classQuerySchema } from './fields';
 import { MAX_TAGS, TEXT_LENGTHS } from './limits';
 import type { Balance, PointReason, PointType } from './points';
 
-export const tagsField = z
+const tagsField = z
   .array(createTextField(TEXT_LENGTHS.tag))
   .max(MAX_TAGS, `You can have up to ${MAX_TAGS} tags.`);
 

@@ -29,6 +29,8 @@ async function buildRelease(): Promise<void> {
   const cacheArgs = values['keep-cache'] ? [] : ['--clear'];
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY, ...cacheArgs], {
     EXPO_PUBLIC_SERVER_URL: '',
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+    EXPO_UNSTABLE_TREE_SHAKING: '1',
   });
 
   const files = await readdir(WEB_DIRECTORY, { recursive: true });

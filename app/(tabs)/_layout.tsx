@@ -26,6 +26,7 @@ const GUARDED_TABS: Record<string, keyof Permissions> = {
   more: 'isTeaching',
 };
 
+/** The router re-renders a screen at each change of focus, so every tab's screen is memoized. */
 export default function TabGroupLayout(): ReactNode {
   const permissions = getPermissions(useViewer());
   const isWide = useIsWide();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
 import { FeedScreen } from '../../src/components/feed/FeedScreen';
 import { Button } from '../../src/components/ui/Button';
 
-export default function TeacherFeedRoute(): ReactNode {
+export default memo(function TeacherFeedRoute(): ReactNode {
   return (
     <FeedScreen
       title="Feed"
@@ -22,4 +22,4 @@ export default function TeacherFeedRoute(): ReactNode {
       <ConsoleClassSwitcher />
     </FeedScreen>
   );
-}
+});

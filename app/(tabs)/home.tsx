@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { FeedScreen } from '../../src/components/feed/FeedScreen';
 import { GoalCard } from '../../src/components/goal/GoalCard';
@@ -7,7 +7,7 @@ import { GreetingBar } from '../../src/components/home/GreetingBar';
 import { PointsCard } from '../../src/components/home/PointsCard';
 import { SuspensionNotice } from '../../src/components/safety/SuspensionNotice';
 
-export default function HomeRoute(): ReactNode {
+export default memo(function HomeRoute(): ReactNode {
   return (
     <FeedScreen title="Home" header={<GreetingBar />} floatingButton={<ComposeButton />}>
       <SuspensionNotice />
@@ -15,4 +15,4 @@ export default function HomeRoute(): ReactNode {
       <GoalCard />
     </FeedScreen>
   );
-}
+});

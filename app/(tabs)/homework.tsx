@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
 import { CourseLinkCard } from '../../src/components/homework/CourseLinkCard';
@@ -12,7 +12,7 @@ import { Screen } from '../../src/components/ui/Screen';
 import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
 import { useHomeworkOverview } from '../../src/hooks/useHomework';
 
-export default function HomeworkRoute(): ReactNode {
+export default memo(function HomeworkRoute(): ReactNode {
   const currentClass = useCurrentClass();
   const classId = currentClass.id;
 
@@ -42,4 +42,4 @@ export default function HomeworkRoute(): ReactNode {
       </QueryContent>
     </Screen>
   );
-}
+});

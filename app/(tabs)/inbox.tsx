@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { InboxBox, InboxNote } from '../../contract/notes';
 import { InboxRow } from '../../src/components/inbox/InboxRow';
@@ -33,7 +33,7 @@ function renderNote({ item }: { item: InboxNote }): ReactElement {
   return <InboxRow note={item} />;
 }
 
-export default function InboxRoute(): ReactNode {
+export default memo(function InboxRoute(): ReactNode {
   const [box, setBox] = useState<InboxBox>('received');
   const { subtitle, emptyMessage } = BOX_TEXTS[box];
 
@@ -50,4 +50,4 @@ export default function InboxRoute(): ReactNode {
       <SectionTabs sections={BOXES} value={box} onChange={setBox} />
     </ListScreen>
   );
-}
+});

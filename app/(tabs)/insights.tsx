@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Insights } from '../../contract/insights';
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
@@ -26,11 +26,11 @@ function renderInsights(insights: Insights): ReactNode {
   );
 }
 
-export default function InsightsRoute(): ReactNode {
+export default memo(function InsightsRoute(): ReactNode {
   return (
     <Screen title="Insights" subtitle="Only staff see this" isConsole>
       <ConsoleClassSwitcher />
       <QueryContent query={useInsights(useCurrentClass().id)}>{renderInsights}</QueryContent>
     </Screen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { GoalCard } from '../../src/components/goal/GoalCard';
 import { GoalEditor } from '../../src/components/goal/GoalEditor';
@@ -12,7 +12,7 @@ import { useAccount, useCurrentClass } from '../../src/hooks/useAccount';
 import { useLeaderboard } from '../../src/hooks/useLeaderboard';
 import { useConnectionStore } from '../../src/stores/connectionStore';
 
-export default function LeaderboardRoute(): ReactNode {
+export default memo(function LeaderboardRoute(): ReactNode {
   const { user, term } = useAccount();
   const currentClass = useCurrentClass();
   const leaderboardQuery = useLeaderboard(currentClass.id);
@@ -34,4 +34,4 @@ export default function LeaderboardRoute(): ReactNode {
       <PastWinners classId={currentClass.id} />
     </Screen>
   );
-}
+});

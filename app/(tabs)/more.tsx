@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ConsoleClassSwitcher } from '../../src/components/classes/ClassSwitcher';
 import { openDestination, splitDestinations } from '../../src/components/navigation/destinations';
@@ -8,7 +8,7 @@ import { Screen } from '../../src/components/ui/Screen';
 import { useViewer } from '../../src/hooks/useAccount';
 
 /** The staff destinations that do not fit in a phone's tab bar. */
-export default function MoreRoute(): ReactNode {
+export default memo(function MoreRoute(): ReactNode {
   const viewer = useViewer();
   return (
     <Screen title="More" subtitle={viewer.account?.school?.name}>
@@ -25,4 +25,4 @@ export default function MoreRoute(): ReactNode {
       </Card>
     </Screen>
   );
-}
+});

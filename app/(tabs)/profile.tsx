@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ProfileCard } from '../../src/components/profile/ProfileCard';
 import { ProfileSections } from '../../src/components/profile/ProfileSections';
@@ -17,7 +17,7 @@ const SETTINGS_BUTTON = {
   onPress: () => router.push('/settings'),
 } as const;
 
-export default function OwnProfileRoute(): ReactNode {
+export default memo(function OwnProfileRoute(): ReactNode {
   const currentClass = useCurrentClass();
   const profileQuery = useStudentProfile(useAccount().user.id, currentClass.id);
 
@@ -71,4 +71,4 @@ export default function OwnProfileRoute(): ReactNode {
       </QueryContent>
     </Screen>
   );
-}
+});

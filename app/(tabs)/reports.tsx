@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { ActiveSuspension, ReportCase } from '../../contract/moderation';
 import type { ModerationSection } from '../../src/api/moderation';
@@ -41,7 +41,7 @@ function renderModerationItem({ item }: { item: ReportCase | ActiveSuspension })
 }
 
 /** The moderation queue. */
-export default function ReportsRoute(): ReactNode {
+export default memo(function ReportsRoute(): ReactNode {
   const [section, setSection] = useState<ModerationSection>('open');
   return (
     <ListScreen
@@ -54,4 +54,4 @@ export default function ReportsRoute(): ReactNode {
       <SectionTabs sections={SECTIONS} value={section} onChange={setSection} />
     </ListScreen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatCount } from '../../contract/text';
 import { ClassCodeCard } from '../../src/components/classes/ClassCodeCard';
@@ -20,7 +20,7 @@ import { useInsights } from '../../src/hooks/useInsights';
 import { useIsWide } from '../../src/theme/useIsWide';
 
 /** The teacher's home. */
-export default function RosterRoute(): ReactNode {
+export default memo(function RosterRoute(): ReactNode {
   const { term } = useAccount();
   const currentClass = useCurrentClass();
   const classId = currentClass.id;
@@ -71,4 +71,4 @@ export default function RosterRoute(): ReactNode {
       />
     </Screen>
   );
-}
+});

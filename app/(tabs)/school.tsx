@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatCount } from '../../contract/text';
 import { AccountToolsCard } from '../../src/components/school/AccountToolsCard';
@@ -57,7 +57,7 @@ const SECTIONS: { path: string; icon: IconName; title: string; subtitle: string 
 ];
 
 /** The admin's home. */
-export default function SchoolRoute(): ReactNode {
+export default memo(function SchoolRoute(): ReactNode {
   const { school, term } = useAccount();
 
   return (
@@ -96,4 +96,4 @@ export default function SchoolRoute(): ReactNode {
       </QueryContent>
     </Screen>
   );
-}
+});

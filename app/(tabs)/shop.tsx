@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { canAfford } from '../../contract/points';
@@ -18,7 +18,7 @@ import { useAccount } from '../../src/hooks/useAccount';
 import { useShop } from '../../src/hooks/useShop';
 import { MIN_TOUCH_SIZE } from '../../src/theme/metrics';
 
-export default function ShopRoute(): ReactNode {
+export default memo(function ShopRoute(): ReactNode {
   const { user, balance } = useAccount();
   const shop = useShop().data;
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
@@ -70,7 +70,7 @@ export default function ShopRoute(): ReactNode {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ownedState: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { POINT_VALUES } from '../../contract/points';
 import type { Post, PropsAward } from '../../contract/posts';
@@ -40,7 +40,7 @@ function renderReviewItem({ item }: { item: Post | PropsAward }): ReactElement {
   return <TipCard post={item} reviewActions={<ReviewButtons post={item} />} />;
 }
 
-export default function TipsRoute(): ReactNode {
+export default memo(function TipsRoute(): ReactNode {
   const [section, setSection] = useState<ReviewSection>('pending');
   return (
     <SafetySheetProvider>
@@ -55,4 +55,4 @@ export default function TipsRoute(): ReactNode {
       </ListScreen>
     </SafetySheetProvider>
   );
-}
+});

@@ -1,5 +1,12 @@
 import { Platform } from 'react-native';
 
+/**
+ * A browser keeps covered tabs in the document, where the keyboard could reach them. Unlike
+ * `display: none`, this hides them without discarding their layout.
+ */
+export const COVERED_SCREEN_STYLE: object =
+  Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {};
+
 export function setPageTitle(title: string): void {
   if (Platform.OS === 'web') document.title = `${title} · Upnod`;
 }

@@ -2,14 +2,15 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
-import {
-  assignmentNameField,
-  type HomeworkOverview,
-  type HomeworkPreview,
-  type PaidAssignment,
-  type SyncOutcome,
-  type TickList,
+import type {
+  HomeworkOverview,
+  HomeworkPreview,
+  PaidAssignment,
+  SyncOutcome,
+  TickList,
 } from '../../contract/homework';
+import { TEXT_LENGTHS } from '../../contract/limits';
+import { findTextError } from '../../contract/text';
 import * as homeworkApi from '../api/homework';
 import { useWrite, type Write } from './useWrite';
 
@@ -34,7 +35,7 @@ export function usePaidAssignment(classId: string, typedName: string): PaidAssig
   const { data = null } = useQuery({
     queryKey: ['homework', classId, name],
     queryFn: () => homeworkApi.fetchAssignment(classId, name),
-    enabled: assignmentNameField.safeParse(name).success,
+    enabled: !findTextError(name, TEXT_LENGTHS.assignment),
   });
   return name === typedName ? data : null;
 }

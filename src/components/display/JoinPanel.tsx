@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import type { ClassSummary } from '../../../contract/classes';
 import { LIGHT_PALETTE } from '../../theme/colors';
 import { CORNERS } from '../../theme/metrics';
 import { GradientCard } from '../ui/Card';
 import { ProjectedText, useProjectorScale } from './ProjectedText';
+import { QrCode } from './QrCode';
 
 export function JoinPanel({ summary: { code, joinUrl } }: { summary: ClassSummary }): ReactNode {
   const scale = useProjectorScale();
@@ -22,7 +22,7 @@ export function JoinPanel({ summary: { code, joinUrl } }: { summary: ClassSummar
         aria-label="QR code of the class link"
         style={[styles.quietZone, { padding: 12 * scale }]}
       >
-        <QRCode value={joinUrl} size={140 * scale} color={LIGHT_PALETTE.text} />
+        <QrCode value={joinUrl} size={140 * scale} />
       </View>
       <ProjectedText variant="caption" tone="inverse" isCentered>
         {new URL(joinUrl).host}

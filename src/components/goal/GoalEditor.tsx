@@ -1,10 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { goalSchema } from '../../../contract/display';
 import type { ClassGoal } from '../../../contract/leaderboard';
 import { TEXT_LENGTHS } from '../../../contract/limits';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useSetClassGoal } from '../../hooks/useDisplay';
 import { WriteButton } from '../ui/Button';
 import { FormInput } from '../ui/FormInput';
@@ -34,12 +32,9 @@ export function GoalEditor(props: Props): ReactNode {
 
 function GoalSheet({ classId, goal, onClose }: Props & { onClose: () => void }): ReactNode {
   const save = useSetClassGoal(classId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(goalSchema),
-    defaultValues: {
-      targetPoints: goal?.targetPoints ?? DEFAULT_TARGET_POINTS,
-      reward: goal?.reward ?? '',
-    },
+  const { control, handleSubmit, formState } = useValidatedForm('goal', {
+    targetPoints: goal?.targetPoints ?? DEFAULT_TARGET_POINTS,
+    reward: goal?.reward ?? '',
   });
 
   return (

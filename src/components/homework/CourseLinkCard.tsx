@@ -1,10 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { classChangesSchema } from '../../../contract/classes';
 import type { HomeworkOverview } from '../../../contract/homework';
 import { SYNC_INTERVAL_HOURS } from '../../../contract/limits';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useUpdateClass } from '../../hooks/useClasses';
 import { Card } from '../ui/Card';
 import { ConfirmButton } from '../ui/ConfirmButton';
@@ -16,10 +14,7 @@ type Props = { classId: string; overview: HomeworkOverview };
 
 export function CourseLinkCard({ classId, overview }: Props): ReactNode {
   const update = useUpdateClass(classId);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(classChangesSchema),
-    defaultValues: { classroomCourseId: '' },
-  });
+  const { control, handleSubmit } = useValidatedForm('classChanges', { classroomCourseId: '' });
 
   if (!overview.hasClassroomService) {
     return (

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_TAGS, TEXT_LENGTHS } from '../../../contract/limits';
-import { tagsField } from '../../../contract/profiles';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
@@ -14,14 +13,16 @@ type Props = {
   label: string;
   placeholder: string;
   value: string[];
+  fieldError: { message?: string } | undefined;
   onChange: (tags: string[]) => void;
 };
 
 /** Edits a list of tags. Text not yet added counts as the last tag, so Save never drops it. */
-export function TagInput({ label, placeholder, value, onChange }: Props): ReactNode {
+export function TagInput({ label, placeholder, value, fieldError, onChange }: Props): ReactNode {
   const [addedTags, setAddedTags] = useState(value);
   const [draft, setDraft] = useState('');
-  const error = tagsField.safeParse(value).error?.issues[0]?.message;
+  // The error is the list's own, or one per tag.
+  const error = [fieldError].flat().find(Boolean)?.message;
 
   function updateTags(nextTags: string[], nextDraft: string): void {
     setAddedTags(nextTags);

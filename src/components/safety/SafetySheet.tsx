@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import type { Person } from '../../../contract/common';
 import type { NoteVisibility } from '../../../contract/enums';
-import { newReportSchema, type NewReport, type ReportTarget } from '../../../contract/moderation';
+import type { ReportTarget } from '../../../contract/moderation';
 import { formatFirstName } from '../../format/names';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useAccount } from '../../hooks/useAccount';
 import { useBlockUser, useFileReport } from '../../hooks/useModeration';
 import { useUnpublishNote } from '../../hooks/useNotes';
@@ -39,9 +38,9 @@ export function SafetySheet({
   const report = useFileReport();
   const block = useBlockUser();
   const unpublish = useUnpublishNote();
-  const { control, handleSubmit, formState } = useForm<NewReport>({
-    resolver: zodResolver(newReportSchema),
-    defaultValues: { ...target, text: '' },
+  const { control, handleSubmit, formState } = useValidatedForm('newReport', {
+    ...target,
+    text: '',
   });
 
   const authorName = formatFirstName(author.displayName);

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { emailInputSchema } from '../../../contract/fields';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useDeleteAccountByEmail, useResetAgeCheck } from '../../hooks/useSchool';
 import type { Write } from '../../hooks/useWrite';
 import { AppText } from '../ui/AppText';
@@ -54,10 +52,7 @@ function AddressTool({
   write,
 }: ToolProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(emailInputSchema),
-    defaultValues: { email: '' },
-  });
+  const { control, handleSubmit, reset, formState } = useValidatedForm('emailInput', { email: '' });
 
   function closeSheet(): void {
     setIsOpen(false);

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import type { Role } from '../../../contract/enums';
-import { appointmentSchema, type StaffMember } from '../../../contract/staff';
+import type { StaffMember } from '../../../contract/staff';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useAppointStaff } from '../../hooks/useSchool';
 import { Field } from '../ui/Field';
 import { EMAIL_INPUT_PROPS, FormInput } from '../ui/FormInput';
@@ -27,9 +27,9 @@ type Props = { member: StaffMember | null; onClose: () => void };
 
 export function AppointmentSheet({ member, onClose }: Props): ReactNode {
   const appointment = useAppointStaff();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(appointmentSchema),
-    defaultValues: { email: member?.email ?? '', role: member?.role ?? 'teacher' },
+  const { control, handleSubmit, formState } = useValidatedForm('appointment', {
+    email: member?.email ?? '',
+    role: member?.role ?? 'teacher',
   });
   const { field: role } = useController({ control, name: 'role' });
 

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
-import { classChangesSchema, type ClassSummary } from '../../../contract/classes';
+import type { ClassSummary } from '../../../contract/classes';
 import { TEXT_LENGTHS } from '../../../contract/limits';
 import type { StaffMember } from '../../../contract/staff';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useUpdateClass } from '../../hooks/useClasses';
 import { useStaff } from '../../hooks/useSchool';
 import { TermExportRows } from '../homework/ExportButton';
@@ -20,9 +20,10 @@ type Props = { schoolClass: ClassSummary; onClose: () => void };
 export function ClassSheet({ schoolClass, onClose }: Props): ReactNode {
   const { id, name, isArchived, teachers } = schoolClass;
   const update = useUpdateClass(id);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(classChangesSchema),
-    defaultValues: { name, isArchived, teacherIds: teachers.map(({ userId }) => userId) },
+  const { control, handleSubmit, formState } = useValidatedForm('classChanges', {
+    name,
+    isArchived,
+    teacherIds: teachers.map(({ userId }) => userId),
   });
   const { field: archived } = useController({ control, name: 'isArchived' });
   const { value: teacherIds = [], onChange: setTeacherIds } = useController({

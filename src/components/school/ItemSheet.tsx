@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
-import { itemChangesSchema, newItemSchema, type UploadedImage } from '../../../contract/catalogue';
+import type { UploadedImage } from '../../../contract/catalogue';
 import type { ItemKind } from '../../../contract/enums';
 import { SIZE_LIMITS, TEXT_LENGTHS } from '../../../contract/limits';
 import type { ShopItem } from '../../../contract/shop';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useCreateItem, useUpdateItem, useUploadImage } from '../../hooks/useCatalogue';
 import { ItemPreview } from '../shop/ItemPreview';
 import { ChipGroup, type Choice } from '../ui/ChipGroup';
@@ -25,9 +25,11 @@ const KINDS: Choice<ItemKind>[] = [
 
 export function NewItemSheet({ onClose }: { onClose: () => void }): ReactNode {
   const creation = useCreateItem();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(newItemSchema),
-    defaultValues: { kind: 'avatar' as ItemKind, name: '', price: 20, imageId: '' },
+  const { control, handleSubmit, formState } = useValidatedForm('newItem', {
+    kind: 'avatar' as ItemKind,
+    name: '',
+    price: 20,
+    imageId: '',
   });
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: imageId, fieldState } = useController({ control, name: 'imageId' });
@@ -60,9 +62,10 @@ export function EditItemSheet({
 }): ReactNode {
   const { id, kind, name, price, isActive } = item;
   const update = useUpdateItem();
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(itemChangesSchema),
-    defaultValues: { name, price, isActive },
+  const { control, handleSubmit, setValue, formState } = useValidatedForm('itemChanges', {
+    name,
+    price,
+    isActive,
   });
   const { field: onSale } = useController({ control, name: 'isActive' });
 

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { TEXT_LENGTHS } from '../../../contract/limits';
-import { termSchema, type TermDetails, type TermInput } from '../../../contract/schools';
+import type { TermDetails, TermInput } from '../../../contract/schools';
 import { formatDate } from '../../format/dates';
+import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useDeleteTerm, useSaveTerm } from '../../hooks/useSchool';
 import { FormDate } from '../ui/FormDate';
 import { FormInput } from '../ui/FormInput';
@@ -19,9 +18,10 @@ export function TermSheet({ term, onClose }: { term: TermDraft; onClose: () => v
   const { id, name, startDate, endDate, hasPoints } = term;
   const save = useSaveTerm();
   const deletion = useDeleteTerm();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(termSchema),
-    defaultValues: { name, startDate, endDate },
+  const { control, handleSubmit, formState } = useValidatedForm('term', {
+    name,
+    startDate,
+    endDate,
   });
 
   return (

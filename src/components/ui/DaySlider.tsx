@@ -1,8 +1,8 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../../contract/text';
+import { useLazyModule } from '../../hooks/useLazyModule';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from './AppText';
@@ -17,9 +17,14 @@ type Props = {
   onChange: (days: number) => void;
 };
 
+function importSlider(): Promise<typeof import('@react-native-community/slider')> {
+  return import('@react-native-community/slider');
+}
+
 /** Chooses a number of days. The buttons serve keyboards, which the slider ignores on the web. */
 export function DaySlider({ label, min, max, value, onChange }: Props): ReactNode {
   const { link, controlBorder } = usePalette();
+  const Slider = useLazyModule(importSlider)?.default;
   const valueText = formatCount(value, 'day');
 
   return (
@@ -33,22 +38,26 @@ export function DaySlider({ label, min, max, value, onChange }: Props): ReactNod
           label="One day fewer"
           onPress={() => onChange(Math.max(min, value - 1))}
         />
-        <Slider
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
-          minimumValue={min}
-          maximumValue={max}
-          step={1}
-          value={value}
-          onValueChange={onChange}
-          thumbTintColor={link}
-          minimumTrackTintColor={link}
-          maximumTrackTintColor={controlBorder}
-          style={styles.slider}
-        />
+        <Column fills>
+          {Slider && (
+            <Slider
+              aria-label={label}
+              aria-valuemin={min}
+              aria-valuemax={max}
+              aria-valuenow={value}
+              aria-valuetext={valueText}
+              minimumValue={min}
+              maximumValue={max}
+              step={1}
+              value={value}
+              onValueChange={onChange}
+              thumbTintColor={link}
+              minimumTrackTintColor={link}
+              maximumTrackTintColor={controlBorder}
+              style={styles.slider}
+            />
+          )}
+        </Column>
         <IconButton
           icon="add"
           label="One day more"
@@ -60,5 +69,5 @@ export function DaySlider({ label, min, max, value, onChange }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  slider: { height: MIN_TOUCH_SIZE },
 });

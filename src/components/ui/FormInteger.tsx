@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import { Field } from './Field';
 import type { FormFieldProps } from './FormInput';
@@ -11,9 +12,10 @@ export function FormInteger<Values extends FieldValues>({
   name,
   label,
   hint,
-}: FormFieldProps<Values>): ReactNode {
+  ...inputProps
+}: FormFieldProps<Values> & TextInputProps): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const [text, setText] = useState(String(field.value));
+  const [text, setText] = useState(String(field.value ?? ''));
 
   function updateText(nextText: string): void {
     setText(nextText);
@@ -23,6 +25,7 @@ export function FormInteger<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <TextBox
+        {...inputProps}
         label={label}
         inputMode="numeric"
         value={text}

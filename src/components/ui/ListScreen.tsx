@@ -66,7 +66,8 @@ export function ListScreen<Item extends { id: string }>({
         keyExtractor={getItemKey}
         renderItem={renderItem}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
+        maxToRenderPerBatch={3}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"

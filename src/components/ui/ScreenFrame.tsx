@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WORDING } from '../../../contract/wording';
-import { setPageTitle } from '../../device/browserPage';
+import { COVERED_SCREEN_STYLE, setPageTitle } from '../../device/browserPage';
 import { useIsOnline } from '../../stores/connectionStore';
 import { CONSOLE_WIDTH, CONTENT_WIDTH, GUTTER } from '../../theme/metrics';
 import { Backdrop } from './Backdrop';
@@ -43,11 +43,8 @@ export function ScreenFrame({
     if (isFocused) setPageTitle(title);
   }, [isFocused, title]);
 
-  // A browser keeps covered tabs in the document, where the keyboard could reach them.
-  const isHidden = Platform.OS === 'web' && !isFocused;
-
   return (
-    <Backdrop role="main" style={isHidden && styles.hidden}>
+    <Backdrop role="main" style={!isFocused && COVERED_SCREEN_STYLE}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.safeArea, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
@@ -64,7 +61,6 @@ export function ScreenFrame({
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   safeArea: { flex: 1 },
   offlineRow: { alignItems: 'center', paddingTop: 8, paddingBottom: 4 },
 });
