@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { signOut } from '../src/api/signIn';
 import { getPermissions } from '../src/components/navigation/permissions';
+import { NotificationBell } from '../src/components/notifications/NotificationBell';
 import { NotificationToggles } from '../src/components/notifications/NotificationToggles';
 import { FramedAvatar } from '../src/components/people/FramedAvatar';
 import { SafeguardingContact } from '../src/components/safety/SafeguardingContact';
@@ -27,7 +28,7 @@ export default function SettingsRoute(): ReactNode {
   const appearance = useAppearanceStore((state) => state.appearance);
 
   return (
-    <Screen title="Settings" exit="back">
+    <Screen title="Settings" exit="back" action={<NotificationBell />}>
       <Card>
         <ListRow
           leading={<FramedAvatar person={user} />}

@@ -14,6 +14,9 @@ export async function deleteExpiredRows(context: ServerContext): Promise<void> {
   };
   const statements = [
     'DELETE FROM sessions WHERE expires_at <= $now',
+    // Whoever signed in but never gave a birth year may be under age.
+    `DELETE FROM users WHERE birth_year IS NULL AND school_id IS NULL
+       AND NOT EXISTS (SELECT FROM sessions WHERE user_id = users.id)`,
     'DELETE FROM suspensions WHERE ends_at <= $now',
     'DELETE FROM age_blocks WHERE eligible_on <= $now::timestamptz',
     'DELETE FROM idempotency_keys WHERE created_at < $recordCutoff',

@@ -27,3 +27,11 @@ export function createSpaceKeyProps(activate: () => void): object {
     },
   };
 }
+
+/** Makes the browser ask before a reload or a closed tab. Returns the function that stops it. */
+export function confirmPageUnload(): (() => void) | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  const preventUnload = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  return () => window.removeEventListener('beforeunload', preventUnload);
+}

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createClassroom, createSchool, signIn } from '../support/builders';
 import { findTablesContaining } from '../support/queries';
-import { setUpServer } from '../support/setUpServer';
+import { runTick, setUpServer } from '../support/setUpServer';
 
 const server = setUpServer();
 
@@ -82,4 +82,11 @@ test("an admin cannot reset another school's student", async () => {
   expect(
     (await otherAdmin.send('POST /age-resets', { body: { email: students[0].email } })).status,
   ).toBe(404);
+});
+
+test('an account that never answers is deleted once its session has expired', async () => {
+  const { email } = await signIn(server, { birthYear: null });
+  server.clock.advanceHours(30 * 24);
+  await runTick(server);
+  expect(await findTablesContaining(server, email)).toEqual([]);
 });

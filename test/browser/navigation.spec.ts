@@ -138,3 +138,14 @@ test('closing a draft asks first', async ({ server, openApp }) => {
   await clickButton(page, 'Discard');
   await expect(page).toHaveTitle('Home · Upnod');
 });
+
+test("the browser's Back asks before it discards a draft", async ({ server, openApp }) => {
+  const [a, b] = (await createClassroom(server)).students;
+  const page = await openApp(a);
+  await draftNote(page, b, 'Half a thought');
+
+  await page.evaluate(() => history.back());
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Send');
+  await expect(page).toHaveTitle('Home · Upnod');
+});

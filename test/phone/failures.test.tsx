@@ -11,7 +11,7 @@ async function sendNoteWithFault(fault) {
   const server = await launchApp('student', `/compose?to=${THEO.userId}`, {
     faults: { 'POST /notes': fault },
   });
-  fireEvent.changeText(getBodyInput(), 'My draft');
+  fireEvent.changeText(getBodyInput(), 'My draft 👍');
   await pressControl('Send');
   return server;
 }
@@ -22,7 +22,7 @@ describe('a write', () => {
     async (fault) => {
       await sendNoteWithFault(fault);
       expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
-      expect(getBodyInput()).toHaveDisplayValue('My draft');
+      expect(getBodyInput()).toHaveDisplayValue('My draft 👍');
     },
   );
 

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
@@ -189,4 +189,12 @@ test.each([
 test('a workbook that unpacks to more than the limit gets 413', async () => {
   const archive = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(41 * 2 ** 20) });
   await expect(readSummary(archive)).rejects.toMatchObject({ status: 413 });
+});
+
+test('a workbook with a stray cell far from its table is rejected, and does not end the process', async () => {
+  const files = unzipSync(await writeWorkbook([['Email'], ['s1@school.example']]));
+  const strayRow = '<row r="20000"><c r="XFD20000"><v>1</v></c></row></sheetData>';
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  files[sheetPath] = strToU8(strFromU8(files[sheetPath]).replace('</sheetData>', strayRow));
+  await expect(readSummary(zipSync(files))).rejects.toMatchObject({ status: 413 });
 });

@@ -107,7 +107,7 @@ CREATE TABLE staff_invitations (
   email text NOT NULL UNIQUE,
   school_id uuid NOT NULL REFERENCES schools,
   role text NOT NULL CHECK (role IN ('teacher', 'admin', 'moderator')),
-  is_accepted boolean NOT NULL DEFAULT false
+  accepted_by uuid REFERENCES users ON DELETE CASCADE
 );
 
 CREATE TABLE classes (

@@ -19,7 +19,7 @@ type StaffInvitationRow = {
   email: string;
   schoolId: string;
   role: Role;
-  isAccepted: boolean;
+  acceptedBy: string | null;
 };
 
 type ImageRow = {
@@ -75,7 +75,7 @@ export function defineSchoolModels(sequelize: Sequelize): SchoolModels {
       email: TEXT,
       schoolId: UUID,
       role: TEXT,
-      isAccepted: BOOLEAN,
+      acceptedBy: UUID,
     }),
     Image: sequelize.define('images', {
       id: createIdColumn(),

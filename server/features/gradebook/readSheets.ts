@@ -1,11 +1,11 @@
-import { detect } from 'chardet';
 import { unzipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
-import readExcelFile from 'read-excel-file/node';
+import type { Sheet as WorkbookSheet } from 'read-excel-file/node';
 
 import { HttpError } from '../../http/httpError';
+import { callInWorker } from './callInWorker';
 import { parseEmail } from './cellValues';
 import { createGradebookError } from './gradebookError';
 
@@ -25,8 +25,15 @@ export async function readSheets(content: Buffer): Promise<Sheet[]> {
     const isWorkbook = content.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
     return isWorkbook
       ? await readWorkbook(content)
-      : [{ name: null, rows: readDelimitedText(content) }];
+      : [{ name: null, rows: await readDelimitedText(content) }];
   } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
+      throw new HttpError(
+        413,
+        'too_large',
+        'This workbook spans too many cells. Copy the table into a new one.',
+      );
+    }
     throw error instanceof HttpError ? error : createGradebookError(UNREADABLE_MESSAGE);
   }
 }
@@ -47,15 +54,21 @@ async function readWorkbook(content: Buffer): Promise<Sheet[]> {
     );
   }
 
-  const sheets = await readExcelFile(content);
+  const sheets = await callInWorker<WorkbookSheet[]>(
+    'read-excel-file/node',
+    'default',
+    new Blob([new Uint8Array(content)]),
+  );
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map((row) => row.map(formatCell)),
   }));
 }
 
-function readDelimitedText(content: Buffer): string[][] {
-  const text = iconv.decode(content, String(detect(content))).replace(/\r\n?/g, '\n');
+async function readDelimitedText(content: Buffer): Promise<string[][]> {
+  const text = iconv
+    .decode(content, await callInWorker<string>('chardet', 'detect', content))
+    .replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw createGradebookError(UNREADABLE_MESSAGE);
 
   // Title rows mislead Papa's own guess. The right delimiter is the one that isolates addresses.

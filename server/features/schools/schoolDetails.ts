@@ -24,7 +24,7 @@ export async function getSchoolOverview(
             (SELECT is_mail_failing FROM schools WHERE id = $schoolId) AS "isMailFailing"
      FROM (SELECT role FROM users WHERE school_id = $schoolId
            UNION ALL
-           SELECT role FROM staff_invitations WHERE school_id = $schoolId AND NOT is_accepted) AS roles`,
+           SELECT role FROM staff_invitations WHERE school_id = $schoolId AND accepted_by IS NULL) AS roles`,
     { schoolId },
   );
 

@@ -39,7 +39,7 @@ export async function acceptStaffInvitation(
 ): Promise<void> {
   const { models, transaction } = work;
   const invitation = await models.StaffInvitation.findOne({
-    where: { email, isAccepted: false },
+    where: { email, acceptedBy: null },
     transaction,
   });
   if (!invitation) return;
@@ -48,7 +48,7 @@ export async function acceptStaffInvitation(
   if (user.role !== 'student' || (await findConflict(work, user, invitation.schoolId))) return;
   await assignRole(work, user, invitation.schoolId, invitation.role);
   // The row remains, so that its e-mail is still sent if the job has not run yet.
-  await invitation.update({ isAccepted: true }, { transaction });
+  await invitation.update({ acceptedBy: userId }, { transaction });
   work.invalidate(getModeratorsRoom(invitation.schoolId), 'school');
 }
 
@@ -105,7 +105,7 @@ async function saveInvitation(
   role: Role,
 ): Promise<void> {
   await work.query(
-    'DELETE FROM staff_invitations WHERE email = $email AND (school_id = $schoolId OR is_accepted)',
+    'DELETE FROM staff_invitations WHERE email = $email AND (school_id = $schoolId OR accepted_by IS NOT NULL)',
     { email, schoolId },
   );
   if (role === 'student') return;

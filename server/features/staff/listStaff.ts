@@ -10,7 +10,7 @@ export async function listStaff(context: ServerContext, admin: Caller): Promise<
      FROM users WHERE school_id = $schoolId AND role IN ('teacher', 'moderator', 'admin')
      UNION ALL
      SELECT NULL, NULL, email, role
-     FROM staff_invitations WHERE school_id = $schoolId AND NOT is_accepted
+     FROM staff_invitations WHERE school_id = $schoolId AND accepted_by IS NULL
      ORDER BY "displayName", email`,
     { schoolId: requireSchoolId(admin) },
   );

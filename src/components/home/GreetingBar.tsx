@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { formatFirstName } from '../../format/names';
 import { useAccount } from '../../hooks/useAccount';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { FramedAvatar } from '../people/FramedAvatar';
-import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
@@ -16,7 +16,7 @@ function getGreeting(): string {
 }
 
 export function GreetingBar(): ReactNode {
-  const { user, counts } = useAccount();
+  const { user } = useAccount();
   return (
     <Row>
       <Touchable aria-label="Your profile" onPress={() => router.navigate('/profile')}>
@@ -28,12 +28,7 @@ export function GreetingBar(): ReactNode {
           caption={`${getGreeting()}, ${formatFirstName(user.displayName)}`}
         />
       </Column>
-      <IconButton
-        icon="notifications-outline"
-        label="Notifications"
-        badgeCount={counts.unreadNotifications}
-        onPress={() => router.push('/notifications')}
-      />
+      <NotificationBell />
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRADIENT_COLORS } from '../../theme/colors';
+import { usePalette } from '../../theme/PaletteProvider';
 import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,7 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
+  const { divider } = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => (
@@ -39,7 +41,7 @@ export function ChipGroup<Value extends string>({
               backgroundColor={GRADIENT_COLORS[0]}
             />
           ) : (
-            <Tag label={choice.label} />
+            <Tag label={choice.label} backgroundColor={divider} />
           )}
         </Touchable>
       ))}

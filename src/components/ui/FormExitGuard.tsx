@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
+import { confirmPageUnload } from '../../device/browserPage';
 import { DISCARD_TITLE, DiscardPrompt } from './DiscardPrompt';
 import { Sheet } from './Sheet';
 
@@ -13,7 +14,9 @@ export function FormExitGuard({ hasChanges, isSaved, onSaved }: Props): ReactNod
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
   const canLeave = isSaved || isDiscarded;
-  usePreventRemove(hasChanges && !canLeave, ({ data }) => setBlockedAction(data.action));
+  const isGuarding = hasChanges && !canLeave;
+  usePreventRemove(isGuarding, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => (isGuarding ? confirmPageUnload() : undefined), [isGuarding]);
 
   // Runs after the render that lifts the guard and unmounts the sheet.
   const leaveScreen = useEffectEvent(() => {

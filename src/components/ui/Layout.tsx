@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   stacked: { gap: 16 },
   split: { flexDirection: 'row', alignItems: 'flex-start', gap: 20 },
   mainColumn: { flex: 7, minWidth: 0 },
-  sideColumn: { flex: 4, minWidth: 0 },
+  sideColumn: { flex: 4, minWidth: 272 },
 });
