@@ -105,7 +105,7 @@ async function createContent(
   students: Students,
   privateNoteBody: string,
 ): Promise<ContentIds> {
-  const { student, author, classmate, offender } = students;
+  const { student, author, classmate, offender, leaver } = students;
   const sendNote = async (
     toId: string,
     visibility: NoteVisibility,
@@ -116,7 +116,7 @@ async function createContent(
     (await author.call('POST /posts', { body: { ...SAMPLE_POST, classId } })).id;
   const reportProfile = async (targetId: string): Promise<string> =>
     (
-      await teacher.call('POST /reports', {
+      await leaver.call('POST /reports', {
         body: { classId, targetType: 'profile', targetId, reason: 'spam' },
       })
     ).id;

@@ -10,7 +10,7 @@ export function createLogin(name: string): Login {
 export const ADMIN_NAME = 'Grace Whitfield';
 export const MODERATOR_NAME = 'Imani Clarke';
 export const TEACHER_NAMES = ['Daniel Osei', 'Hannah Moreau'] as const;
-export const NEW_ADMIN_NAME = 'Victor Almeida';
+const NEW_ADMIN_NAME = 'Victor Almeida';
 export const WAITING_STUDENT_NAMES = ['Sam Reyes', 'Lena Vogel'];
 
 /** Most active first. */

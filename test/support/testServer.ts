@@ -7,7 +7,7 @@ import { startServer } from '../../server/startServer';
 export const START_TIME = '2027-01-07T12:00:00Z';
 const ADMIN_EMAIL_COUNT = 300;
 
-export function createClock() {
+function createClock() {
   let time = new Date(START_TIME);
   return {
     now: () => time,

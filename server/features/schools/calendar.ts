@@ -23,7 +23,7 @@ export type SchoolCalendar = SchoolTerms & {
 export type CalendarKey = { schoolId: string; calendarVersion: string };
 
 /** The latest term that has started, or the first if none has. */
-export function findCurrentTerm(terms: TermList, today: string): Term {
+function findCurrentTerm(terms: TermList, today: string): Term {
   return terms.findLast((term) => term.startDate <= today) ?? terms[0];
 }
 

@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 import { ITEM_KINDS, type ItemKind } from '../../../contract/enums';
 import type { UnitOfWork } from '../../unitOfWork';
 
-export const DEFAULT_AVATAR_COUNT = 12;
+const DEFAULT_AVATAR_COUNT = 12;
 
 /** Prices in coins, by item name. `npm run art` draws a file for each name. */
 // prettier-ignore

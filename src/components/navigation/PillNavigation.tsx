@@ -9,8 +9,8 @@ import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-import { getAccessibleName, openDestination, splitDestinations } from './destinations';
+import { splitDestinations } from './destinations';
+import { DestinationTab } from './DestinationTab';
 
 type Props = { onHeightChange: (height: number) => void };
 
@@ -37,14 +37,10 @@ export function PillNavigation({ onHeightChange }: Props): ReactNode {
           const isSelected = path === selectedPath;
           const tone = isSelected ? 'link' : 'quiet';
           return (
-            <Touchable
+            <DestinationTab
               key={path}
-              role="tab"
-              aria-label={getAccessibleName(destination)}
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => openDestination(destination)}
+              destination={destination}
+              isSelected={isSelected}
               style={styles.destination}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={23} tone={tone} />
@@ -54,7 +50,7 @@ export function PillNavigation({ onHeightChange }: Props): ReactNode {
               <View style={styles.badgeAnchor}>
                 <CountBadge count={badgeCount} />
               </View>
-            </Touchable>
+            </DestinationTab>
           );
         })}
       </View>

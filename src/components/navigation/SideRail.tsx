@@ -12,8 +12,8 @@ import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Wordmark } from '../ui/Logo';
-import { Touchable } from '../ui/Touchable';
-import { getAccessibleName, listDestinations, openDestination } from './destinations';
+import { listDestinations } from './destinations';
+import { DestinationTab } from './DestinationTab';
 
 /** Replaces the tab bar in a wide window. */
 export function SideRail(): ReactNode {
@@ -42,12 +42,10 @@ export function SideRail(): ReactNode {
             const isSelected = path === pathname;
             const tone = isSelected ? 'link' : 'quiet';
             return (
-              <Touchable
+              <DestinationTab
                 key={path}
-                role="tab"
-                aria-label={getAccessibleName(destination)}
-                aria-selected={isSelected}
-                onPress={() => openDestination(destination)}
+                destination={destination}
+                isSelected={isSelected}
                 style={[styles.destination, isSelected && { backgroundColor: field }]}
               >
                 <Row>
@@ -59,7 +57,7 @@ export function SideRail(): ReactNode {
                   </Column>
                   <CountBadge count={badgeCount} />
                 </Row>
-              </Touchable>
+              </DestinationTab>
             );
           })}
         </Column>
