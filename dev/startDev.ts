@@ -1,9 +1,7 @@
 // The server's dev entry point: the production server with local services, and the Expo dev server.
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 
 import { spawnExpo } from '../scripts/runExpo';
@@ -12,30 +10,13 @@ import { startServer } from '../server/startServer';
 import { jsonClassroomSource } from './classroom/jsonClassroomSource';
 import { consoleMailer } from './consoleMailer';
 import { createCsvSheetSink } from './csvSheetSink';
+import { parseDevOptions } from './devOptions';
 import { LOCAL_CLIENT, startLocalIssuer } from './issuer/startLocalIssuer';
 import { getDevDatabaseUrl } from './postgres';
 import { prepareDevDatabase } from './prepareDevDatabase';
 import { startRecordingPushGateway } from './push/recordingPushGateway';
 import { CHOOSER_ACCOUNTS, SAMPLE_SETTINGS } from './sampleSchool/people';
 import { seedSampleSchool } from './sampleSchool/seedSampleSchool';
-
-const PORTS = { server: 4000, issuer: 4001, push: 4002, app: 8081 };
-
-/** Returns the address after `--lan`, this computer's LAN address for a bare `--lan`, or null. */
-function parseLanAddress(): string | null {
-  const { values, positionals } = parseArgs({
-    options: { lan: { type: 'boolean' } },
-    allowPositionals: true,
-  });
-  if (!values.lan) return null;
-
-  const interfaces = Object.values(networkInterfaces()).flat();
-  const address =
-    positionals[0] ??
-    interfaces.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
-  if (!address) throw new Error('No LAN address found. Pass one: npm run dev -- --lan <address>');
-  return address;
-}
 
 async function assertPortFree(host: string, port: number): Promise<void> {
   const probe = createServer().listen(port, host);
@@ -48,32 +29,32 @@ async function assertPortFree(host: string, port: number): Promise<void> {
 }
 
 async function startDev(): Promise<{ close(): Promise<void> }> {
-  const lanAddress = parseLanAddress();
+  const { lanAddress, ports } = parseDevOptions();
   const host = lanAddress ?? '127.0.0.1';
-  for (const port of Object.values(PORTS)) await assertPortFree(host, port);
+  for (const port of Object.values(ports)) await assertPortFree(host, port);
 
-  const expoGoUrl = `exp://${host}:${PORTS.app}`;
+  const expoGoUrl = `exp://${host}:${ports.app}`;
   const env = {
     ...LOCAL_CLIENT,
     ...SAMPLE_SETTINGS,
     DATABASE_URL: getDevDatabaseUrl(),
-    PUBLIC_URL: `http://${host}:${PORTS.server}`,
-    WEB_APP_URL: `http://localhost:${PORTS.app}`,
+    PUBLIC_URL: `http://${host}:${ports.server}`,
+    WEB_APP_URL: `http://localhost:${ports.app}`,
     NATIVE_RETURN_URL: `${expoGoUrl}/--/auth-return`,
     LOG_LEVEL: 'warn',
   };
 
-  const issuer = await startLocalIssuer({ host, port: PORTS.issuer, accounts: CHOOSER_ACCOUNTS });
+  const issuer = await startLocalIssuer({ host, port: ports.issuer, accounts: CHOOSER_ACCOUNTS });
   await prepareDevDatabase(env.DATABASE_URL, () => {
     console.log('Filling the sample school. This happens once.');
     return seedSampleSchool(env, issuer);
   });
 
   const server = await startServer(
-    { ...env, HOST: host, PORT: String(PORTS.server) },
+    { ...env, HOST: host, PORT: String(ports.server) },
     {
       issuer: issuer.url,
-      pushGateway: await startRecordingPushGateway(host, PORTS.push),
+      pushGateway: await startRecordingPushGateway(host, ports.push),
       mailer: consoleMailer,
       classroomSource: jsonClassroomSource,
       sheetSink: createCsvSheetSink(path.join(__dirname, 'output', 'scores.csv')),
@@ -81,9 +62,11 @@ async function startDev(): Promise<{ close(): Promise<void> }> {
   );
 
   const hostFlag = host.startsWith('127.') ? '--localhost' : '--lan';
-  const expo = spawnExpo(['start', 'dev', hostFlag, '--port', String(PORTS.app)], {
+  const expo = spawnExpo(['start', 'dev', hostFlag, '--port', String(ports.app)], {
+    // Metro cannot serve a lazy bundle from outside its project, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
     EXPO_PUBLIC_SERVER_URL: env.PUBLIC_URL,
-    EXPO_PUBLIC_DEV_PUSH_URL: `http://${host}:${PORTS.push}`,
+    EXPO_PUBLIC_DEV_PUSH_URL: `http://${host}:${ports.push}`,
     ...(lanAddress && { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }),
   });
   process.on('exit', () => expo.kill());
