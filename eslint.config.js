@@ -44,7 +44,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright requires a destructuring pattern, even for a fixture with no dependencies.
-    files: ['test/browser/fixtures.ts'],
+    files: ['test/browser/**'],
     rules: { 'no-empty-pattern': 'off' },
   },
   {

@@ -35,3 +35,21 @@ export function confirmPageUnload(): (() => void) | undefined {
   window.addEventListener('beforeunload', preventUnload);
   return () => window.removeEventListener('beforeunload', preventUnload);
 }
+
+/**
+ * Cancels the browser's Back and calls `onBack`. The router applies Back as a reset of its root
+ * state, which a screen cannot prevent. Returns the function that stops it.
+ */
+export function interceptBrowserBack(onBack: () => void): (() => void) | undefined {
+  if (Platform.OS !== 'web' || !window.navigation) return undefined;
+  const cancelBack = (event: NavigateEvent): void => {
+    const isBack =
+      event.navigationType === 'traverse' &&
+      event.destination.index < (window.navigation.currentEntry?.index ?? 0);
+    if (!isBack || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  window.navigation.addEventListener('navigate', cancelBack);
+  return () => window.navigation.removeEventListener('navigate', cancelBack);
+}

@@ -11,6 +11,7 @@ import {
   fillField,
   getButton,
   getText,
+  pressBrowserBack,
   signInWithGoogle,
 } from './steps';
 
@@ -144,8 +145,21 @@ test("the browser's Back asks before it discards a draft", async ({ server, open
   const page = await openApp(a);
   await draftNote(page, b, 'Half a thought');
 
-  await page.evaluate(() => history.back());
+  await pressBrowserBack(page);
   await clickButton(page, 'Keep editing');
-  await clickButton(page, 'Send');
+  await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
+  await pressBrowserBack(page);
+  await clickButton(page, 'Discard');
   await expect(page).toHaveTitle('Home · Upnod');
+});
+
+test("the browser's Back asks before it discards a sheet's form", async ({ server, openApp }) => {
+  const page = await openApp((await createClassroom(server)).admin);
+  await clickButton(page, /^Terms/);
+  await clickButton(page, 'Add a term');
+  await page.getByRole('textbox').first().fill('Summer');
+
+  await pressBrowserBack(page);
+  await clickButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox').first()).toHaveValue('Summer');
 });

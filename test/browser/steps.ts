@@ -72,3 +72,10 @@ export async function buyAndWearFrame(page) {
   await clickButton(page, 'Wear it now');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
+
+/** Unlike `page.goBack`, this does not wait for a navigation that the page may cancel. */
+export async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}

@@ -1,8 +1,12 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import {
+  CommonActions,
+  usePreventRemove,
+  type NavigationAction,
+} from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { confirmPageUnload } from '../../device/browserPage';
+import { useBrowserExitGuard } from '../../hooks/useBrowserExitGuard';
 import { DISCARD_TITLE, DiscardPrompt } from './DiscardPrompt';
 import { Sheet } from './Sheet';
 
@@ -16,7 +20,7 @@ export function FormExitGuard({ hasChanges, isSaved, onSaved }: Props): ReactNod
   const canLeave = isSaved || isDiscarded;
   const isGuarding = hasChanges && !canLeave;
   usePreventRemove(isGuarding, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => (isGuarding ? confirmPageUnload() : undefined), [isGuarding]);
+  useBrowserExitGuard(isGuarding, () => setBlockedAction(CommonActions.goBack()));
 
   // Runs after the render that lifts the guard and unmounts the sheet.
   const leaveScreen = useEffectEvent(() => {

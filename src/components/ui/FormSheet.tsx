@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useBrowserExitGuard } from '../../hooks/useBrowserExitGuard';
 import { DISCARD_TITLE, DiscardPrompt } from './DiscardPrompt';
 import { Sheet } from './Sheet';
 
@@ -8,6 +9,7 @@ type Props = { title: string; hasChanges: boolean; onClose: () => void; children
 /** A Sheet that asks before it is closed with unsaved changes. */
 export function FormSheet({ title, hasChanges, onClose, children }: Props): ReactNode {
   const [isPrompting, setIsPrompting] = useState(false);
+  useBrowserExitGuard(hasChanges, () => setIsPrompting(true));
   return (
     <Sheet
       title={isPrompting ? DISCARD_TITLE : title}
