@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { QueryTypes } from 'sequelize';
 
 import type { UnitOfWork } from '../unitOfWork';
+import { createJobConnection } from './jobConnection';
 
 const STOP_TIMEOUT_MS = 3000;
 const MAIL_RETRY_POLICY = {
@@ -47,7 +48,8 @@ export type JobQueue = {
 };
 
 export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
-  const boss = new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) } });
+  const connection = createJobConnection(pool, logger);
+  const boss = new PgBoss({ db: connection });
   boss.on('error', (err) => logger.warn({ err }, 'job queue error'));
 
   return {
@@ -81,7 +83,7 @@ export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
       });
     },
 
-    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }).finally(connection.close),
   };
 }
 

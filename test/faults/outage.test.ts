@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 
 import { createApiClient } from '../../dev/apiClient';
@@ -13,10 +14,10 @@ import { listStoredWrites, startWriteLoad } from './writeLoad';
 // More than the background pool's size, so that a connection leaked per outage would exhaust it.
 const OUTAGE_COUNT = 5;
 
-async function startBehindProxy() {
+async function startBehindProxy(env = {}) {
   const deployment = await createDeployment();
   const proxy = await startDatabaseProxy(deployment.env.DATABASE_URL);
-  const serverProcess = await deployment.startProcess({ DATABASE_URL: proxy.url });
+  const serverProcess = await deployment.startProcess({ ...env, DATABASE_URL: proxy.url });
   const getHealthStatus = async () =>
     (await createApiClient(deployment.url).send('GET /health')).status;
   const listListeners = () =>
@@ -34,7 +35,7 @@ async function startBehindProxy() {
       await expect.poll(listListeners).toHaveLength(1);
     }
   }
-  return { deployment, serverProcess, runOutages };
+  return { deployment, proxy, serverProcess, getHealthStatus, runOutages };
 }
 
 test(
@@ -75,6 +76,23 @@ test('after an outage, jobs run again', async () => {
   const nextMessage = once(serverProcess.child, 'message');
   await admin.call('POST /staff', { body: { email, role: 'teacher' } });
   expect((await nextMessage)[0]).toEqual({ mailedTo: email });
+});
+
+test('a job that ends during an outage leaves the server running', async () => {
+  const mailDelayMs = 500;
+  const { deployment, proxy, serverProcess, getHealthStatus } = await startBehindProxy({
+    MAIL_DELAY_MS: String(mailDelayMs),
+  });
+  const admin = await createSchool(deployment);
+  const jobStart = once(serverProcess.child, 'message');
+  await admin.call('POST /staff', { body: { email: createEmail(), role: 'teacher' } });
+  await jobStart;
+
+  proxy.cutConnections();
+  await setTimeout(3 * mailDelayMs);
+  proxy.acceptConnections();
+
+  await expect.poll(getHealthStatus).toBe(200);
 });
 
 test('after an outage, SIGTERM still exits with status 0', async () => {

@@ -1,10 +1,18 @@
 // The production server, with a file as its classroom source and a clock that runs fast.
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { runUntilSignal } from '../../server/runUntilSignal';
 import { startServer } from '../../server/startServer';
 
-const { ISSUER_URL, SUBMISSIONS_FILE, CLOCK_START, CLOCK_SPEED, REAL_START } = process.env;
+const {
+  ISSUER_URL,
+  SUBMISSIONS_FILE,
+  CLOCK_START,
+  CLOCK_SPEED,
+  REAL_START,
+  MAIL_DELAY_MS = 0,
+} = process.env;
 
 void runUntilSignal(() =>
   startServer(process.env, {
@@ -14,6 +22,11 @@ void runUntilSignal(() =>
     classroomSource: {
       listSubmissions: async () => JSON.parse(await readFile(SUBMISSIONS_FILE, 'utf8')),
     },
-    mailer: { send: async ({ to }) => void process.send({ mailedTo: to }) },
+    mailer: {
+      send: async ({ to }) => {
+        process.send({ mailedTo: to });
+        await setTimeout(Number(MAIL_DELAY_MS));
+      },
+    },
   }),
 );
